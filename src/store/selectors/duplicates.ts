@@ -1,0 +1,12 @@
+import { findPeopleByName } from '../../domain/people/duplicates';
+import type { Person } from '../../domain/records';
+import type { AppState } from '../appStore';
+import { createSelector } from '../createSelector';
+
+/** Selects a function that lists the saved people who are likely to be `name`. */
+export const selectNamesakeFinder = createSelector(
+  [(state: AppState) => state.people],
+  people =>
+    (name: string): readonly Person[] =>
+      findPeopleByName(people, name),
+);
