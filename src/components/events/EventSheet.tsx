@@ -1,0 +1,60 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '../../hooks/useAppState';
+import { formatDate } from '../../i18n/dates';
+import { selectEvents } from '../../store/selectors/events';
+import { RadioRow, RowGroup, Sheet, Text } from '../ui';
+
+interface Props {
+  isVisible: boolean;
+  /** Undefined selects "No event"; null selects nothing. */
+  eventId: string | undefined | null;
+  onChange(eventId: string | undefined): void;
+  onClose(): void;
+}
+
+export function EventSheet({
+  isVisible,
+  eventId,
+  onChange,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const events = useAppState(selectEvents);
+
+  function chooseEvent(chosenId: string | undefined) {
+    onChange(chosenId);
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={t('common.event.choose')}
+      isVisible={isVisible}
+      onClose={onClose}
+    >
+      <RowGroup>
+        <RadioRow
+          title={t('common.event.none')}
+          isSelected={eventId === undefined}
+          onPress={() => chooseEvent(undefined)}
+        />
+        {events.map(({ id, name, date }) => (
+          <RadioRow
+            key={id}
+            title={name}
+            subtitle={formatDate(parseISO(date), 'date')}
+            isSelected={id === eventId}
+            onPress={() => chooseEvent(id)}
+          />
+        ))}
+      </RowGroup>
+      {events.length === 0 && (
+        <Text preset="secondary" color="muted">
+          {t('common.event.empty')}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

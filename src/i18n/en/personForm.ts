@@ -1,0 +1,15 @@
+export const personForm = {
+  addTitle: 'Add a person',
+  editTitle: 'Edit person',
+  name: 'Name',
+  altName: 'Alternate name',
+  altNamePlaceholder: 'Nickname, or the name in another script',
+  pinyin: 'Pinyin',
+  note: 'Note',
+  notePlaceholder: 'What will help you remember?',
+  showNote: 'Show note in practice',
+  saved: 'Saved {{name}}',
+  duplicate: 'Already saved',
+  duplicateMessage:
+    'Someone with this name is already saved. Saving adds another person.',
+} as const;

@@ -1,0 +1,17 @@
+import type { personForm as english } from '../en/personForm';
+import type { Translation } from '../translation';
+
+export const personForm: Translation<typeof english> = {
+  addTitle: '新增人物',
+  editTitle: '編輯人物',
+  name: '姓名',
+  altName: '別名',
+  altNamePlaceholder: '綽號或其他語言的名字',
+  pinyin: '拼音',
+  note: '備註',
+  notePlaceholder: '什麼能幫你記住對方？',
+  showNote: '練習時顯示備註',
+  saved: '已儲存 {{name}}',
+  duplicate: '已儲存過',
+  duplicateMessage: '已經有同名的人。儲存後會再新增一位。',
+};

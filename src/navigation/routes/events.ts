@@ -1,0 +1,5 @@
+export type EventRoutes = {
+  SwapCards: { tab: 'myCard' | 'scan' };
+  MyCardForm: undefined;
+  EventDetail: { eventId: string };
+};

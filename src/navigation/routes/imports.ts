@@ -1,0 +1,5 @@
+export type ImportRoutes = {
+  PhotoImport: undefined;
+  ScreenshotImport: undefined;
+  ContactsImport: undefined;
+};

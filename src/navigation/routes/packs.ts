@@ -1,0 +1,3 @@
+export type PackRoutes = {
+  PackDetail: { packId: string };
+};

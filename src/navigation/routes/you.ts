@@ -1,0 +1,3 @@
+export type YouRoutes = {
+  Privacy: undefined;
+};

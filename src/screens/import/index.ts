@@ -1,0 +1,3 @@
+import type { StackScreens } from '../../navigation/routes';
+
+export const importScreens: StackScreens = {};
