@@ -1,0 +1,5 @@
+import { startPreviewServer } from './previewServer';
+
+export default async function setUpPreview() {
+  global.stopPreviewServer = await startPreviewServer();
+}

@@ -1,0 +1,13 @@
+import { createFakePermission } from './permission';
+
+export function createFakeContacts() {
+  const addressBook = [];
+  return {
+    ...createFakePermission(),
+    addressBook,
+    listContacts: jest.fn(async () => addressBook),
+    getContact: jest.fn(async id =>
+      addressBook.find(contact => contact.id === id),
+    ),
+  };
+}
