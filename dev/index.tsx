@@ -4,6 +4,7 @@ import { createPreviewControls } from './controls';
 import { loadFonts } from './fonts';
 import { PreviewPanel } from './PreviewPanel';
 import { createPreviewServices } from './services';
+import './preview.css';
 
 /** Wider windows get the panel, with the app in a phone-sized frame. */
 const MAX_PHONE_WIDTH = 600;

@@ -20,6 +20,10 @@ export const clock: Clock = {
 
 /** Changing the clock or a permission counts as a return from the system settings. */
 export const appLifecycle: AppLifecycle = {
+  subscribeToBackground(listener) {
+    window.addEventListener('blur', listener);
+    return () => window.removeEventListener('blur', listener);
+  },
   subscribeToForeground: listener =>
     conditions.subscribe((current, previous) => {
       if (

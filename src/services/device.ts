@@ -12,6 +12,7 @@ export interface Clock {
 
 export interface AppLifecycle {
   subscribeToForeground(listener: () => void): Unsubscribe;
+  subscribeToBackground(listener: () => void): Unsubscribe;
 }
 
 export interface Device {

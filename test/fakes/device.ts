@@ -19,7 +19,10 @@ export function createFakeClock() {
 
 export function createFakeAppLifecycle() {
   const foreground = createEmitter();
+  const background = createEmitter();
   return {
+    subscribeToBackground: background.subscribe,
+    enterBackground: background.emit,
     subscribeToForeground: foreground.subscribe,
     enterForeground: foreground.emit,
   };

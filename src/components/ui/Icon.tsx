@@ -4,7 +4,7 @@ import {
 } from '@react-native-vector-icons/ionicons/static';
 import type { ReactElement } from 'react';
 import { useTheme } from '../../context/ThemeProvider';
-import { iconSizes } from '../../theme/tokens';
+import { iconSizes, type Tone } from '../../theme/tokens';
 import { getContentColor, type ContentColor } from './Text';
 
 export type IconName = IoniconsIconName;
@@ -13,6 +13,8 @@ interface Props {
   name: IconName;
   size?: keyof typeof iconSizes;
   color?: ContentColor;
+  /** Uses the brighter `fill` of a tone, for illustrations. */
+  fillTone?: Tone;
 }
 
 /** Decorative: the control around it carries the label. */
@@ -20,13 +22,16 @@ export function Icon({
   name,
   size = 'md',
   color = 'default',
+  fillTone,
 }: Props): ReactElement {
   const theme = useTheme();
   return (
     <Ionicons
       name={name}
       size={iconSizes[size]}
-      color={getContentColor(theme, color)}
+      color={
+        fillTone ? theme.tones[fillTone].fill : getContentColor(theme, color)
+      }
       aria-hidden
     />
   );

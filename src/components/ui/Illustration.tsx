@@ -55,7 +55,7 @@ export function Illustration({ icon, tone = 'primary' }: Props): ReactElement {
           <View
             style={[styles.disc, { backgroundColor: tones[cardTone].tint }]}
           >
-            <Icon name={icon} size="xl" color={cardTone} />
+            <Icon name={icon} size="xl" fillTone={cardTone} />
           </View>
           <View style={styles.line} />
           <View style={[styles.line, styles.shortLine]} />
