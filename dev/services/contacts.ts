@@ -1,16 +1,59 @@
-import type { Contacts } from '../../src/services/contacts';
-import { createPreviewPermission } from '../conditions';
+import type { Contact, Contacts } from '../../src/services/contacts';
+import {
+  conditions,
+  createPreviewPermission,
+  waitForLatency,
+} from '../conditions';
 import { createSampleName } from '../samples/names';
+import { createPortraitUri } from '../samples/portraits';
 
 const CONTACT_COUNT = 5000;
+/** Every third contact has no photo. */
+const PHOTO_PERIOD = 3;
+const PORTRAIT_COUNT = 100;
 
-const addressBook = Array.from({ length: CONTACT_COUNT }, (_, index) => ({
-  id: `contact-${index}`,
-  name: createSampleName(index),
-}));
+const SPECIAL_CONTACTS: Contact[] = [
+  { id: 'nameless', name: '' },
+  { id: 'surname-only', name: 'Abernathy' },
+  {
+    id: 'unreadable-photo',
+    name: 'Adrian Blurry',
+    photoUri: 'data:image/jpeg;base64,AAAA',
+  },
+];
+
+function createAddressBook(): Contact[] {
+  const portraitUris = Array.from({ length: PORTRAIT_COUNT }, (_, index) =>
+    createPortraitUri(`contact-${index}`),
+  );
+  const sampleContacts = Array.from(
+    { length: CONTACT_COUNT - SPECIAL_CONTACTS.length },
+    (_, index) => ({
+      id: `contact-${index}`,
+      name: createSampleName(index),
+      photoUri:
+        index % PHOTO_PERIOD === 1
+          ? undefined
+          : portraitUris[index % PORTRAIT_COUNT],
+    }),
+  );
+  return [...SPECIAL_CONTACTS, ...sampleContacts];
+}
+
+let listedContacts: Contact[] = [];
 
 export const contacts: Contacts = {
   ...createPreviewPermission('contacts'),
-  listContacts: async () => addressBook,
-  getContact: async id => addressBook.find(contact => contact.id === id),
+  async listContacts() {
+    await waitForLatency();
+    if (conditions.getState().shouldFailReads) {
+      throw new Error('Simulated address book read failure.');
+    }
+    listedContacts = createAddressBook();
+    return listedContacts;
+  },
+  getContact: async id => listedContacts.find(contact => contact.id === id),
+  async clearCache() {
+    listedContacts = [];
+  },
 };
