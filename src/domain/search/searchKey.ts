@@ -1,22 +1,75 @@
 import type { Person, SearchKey } from '../records';
+import { hasHanCharacter, replaceHanWithPinyin } from './chinese';
+import { isUnspacedWord, splitNameWords, splitWords } from './words';
 
 /** Stored keys with another version are rebuilt at launch. */
 export const SEARCH_KEY_VERSION = 1;
 
-type SearchableFields = Pick<
-  Person,
-  'name' | 'altName' | 'pinyin' | 'note' | 'tags'
->;
+/** Keeps the size of a key linear in the length of the name. */
+const MAX_JOINED_WORD_COUNT = 12;
 
-function foldText(text: string): string {
-  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+export type SearchableFields = Pick<Person, 'name'> &
+  Partial<Pick<Person, 'altName' | 'pinyin' | 'note' | 'tags'>>;
+
+/** ["a", "b", "c"] gives "abc", "bc" and "c", so a query may omit the spaces. */
+function joinSuffixes(words: readonly string[]): string[] {
+  return words.map((_, index) =>
+    words.slice(index, index + MAX_JOINED_WORD_COUNT).join(''),
+  );
 }
 
-export function buildSearchKey(person: SearchableFields): SearchKey {
+/** Keyboards type "ü" as "v", and passports print it as "u". */
+function listPinyinTokens(pinyin: string): string[] {
+  const spellings = new Set([
+    pinyin.replace(/([ln])v/g, '$1u'),
+    pinyin.replace(/ü/g, 'v'),
+  ]);
+  return [...spellings].flatMap(spelling => {
+    const syllables = splitNameWords(spelling);
+    const initials = syllables
+      .filter(syllable => !isUnspacedWord(syllable))
+      .map(syllable => syllable.charAt(0));
+    return [...joinSuffixes(syllables), ...joinSuffixes(initials).slice(0, -1)];
+  });
+}
+
+/** Every token follows a space, so one `includes` finds a token by its prefix. */
+function joinTokens(tokens: Iterable<string>): string {
+  return Array.from(tokens, token => ` ${token}`).join('');
+}
+
+export function buildSearchKey({
+  name,
+  altName = '',
+  pinyin = '',
+  note = '',
+  tags = [],
+}: SearchableFields): SearchKey {
+  const nameWords = splitNameWords(name);
+  const altNameWords = splitNameWords(altName);
+  const wholeNames = [nameWords.join(''), altNameWords.join('')];
+  const readings = new Set([
+    ...[name, altName].filter(hasHanCharacter).map(replaceHanWithPinyin),
+    pinyin,
+  ]);
+  const otherTokens = new Set([
+    ...joinSuffixes(nameWords).slice(1),
+    ...joinSuffixes(altNameWords).slice(1),
+    ...[...readings].flatMap(listPinyinTokens),
+  ]);
+  const sortName =
+    pinyin && hasHanCharacter(nameWords[0] ?? '')
+      ? pinyin
+      : replaceHanWithPinyin(name);
   return {
     version: SEARCH_KEY_VERSION,
-    names: foldText([person.name, person.altName, person.pinyin].join(' ')),
-    details: foldText([person.note, ...person.tags].join(' ')),
-    sortKey: foldText(person.name),
+    names: joinTokens([...wholeNames, ...otherTokens]),
+    details: joinTokens(new Set(splitWords([note, ...tags].join(' ')))),
+    sortKey: splitWords(sortName).join(' '),
   };
+}
+
+/** Returns the folded name and alternate name, without spaces. Either can be empty. */
+export function getWholeNames(key: SearchKey): string[] {
+  return key.names.slice(1).split(' ', 2);
 }

@@ -1,22 +1,57 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddPeopleSheet } from '../../components/people/AddPeopleSheet';
 import { PersonRow } from '../../components/people/PersonRow';
-import { Button, EmptyState, Screen, TabHeader } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Screen,
+  SegmentedControl,
+  TabHeader,
+} from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import type { TabScreenProps } from '../../navigation/routes';
+
+const VIEWS = ['all', 'events', 'box'] as const;
 
 export function PeopleScreen({
   navigation,
 }: TabScreenProps<'People'>): ReactElement {
   const { t } = useTranslation();
   const people = useAppState(state => state.people);
+  const [view, setView] = useState<(typeof VIEWS)[number]>('all');
+  const [isAddSheetVisible, setIsAddSheetVisible] = useState(false);
   return (
     <Screen
-      isScrollable={people.size === 0}
-      header={<TabHeader title={t('common.tabs.people')} />}
+      isScrollable={people.size === 0 && view !== 'events'}
+      header={
+        <TabHeader title={t('common.tabs.people')}>
+          <IconButton
+            icon="qr-code-outline"
+            variant="outlined"
+            label={t('people.swapCards')}
+            onPress={() => navigation.navigate('SwapCards', { tab: 'myCard' })}
+          />
+          <IconButton
+            icon="add"
+            variant="filled"
+            label={t('people.add.title')}
+            onPress={() => setIsAddSheetVisible(true)}
+          />
+        </TabHeader>
+      }
     >
-      {people.size === 0 ? (
+      <SegmentedControl
+        options={VIEWS.map(value => ({
+          value,
+          label: t(`people.views.${value}`),
+        }))}
+        value={view}
+        onChange={value => setView(value)}
+      />
+      {view === 'events' ? null : people.size === 0 ? (
         <EmptyState
           icon="person"
           title={t('people.emptyTitle')}
@@ -25,7 +60,7 @@ export function PeopleScreen({
           <Button
             icon="add"
             label={t('common.add')}
-            onPress={() => navigation.navigate('PersonForm')}
+            onPress={() => setIsAddSheetVisible(true)}
           />
         </EmptyState>
       ) : (
@@ -41,6 +76,10 @@ export function PeopleScreen({
           )}
         />
       )}
+      <AddPeopleSheet
+        isVisible={isAddSheetVisible}
+        onClose={() => setIsAddSheetVisible(false)}
+      />
     </Screen>
   );
 }

@@ -11,6 +11,7 @@ import {
 async function openForm() {
   const services = await renderApp();
   await press('Add');
+  await press(/^Add manually/);
   return services;
 }
 

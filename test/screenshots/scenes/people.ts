@@ -10,6 +10,7 @@ export async function capturePersonForm(capture) {
   const page = await openApp();
   await capture(page, 'empty');
   await press(page, 'Add');
+  await press(page, 'Add manually, Just a name is enough');
   await press(page, 'Save');
   await capture(page, 'form-error');
   await press(page, 'Add photo');

@@ -1,0 +1,61 @@
+import { convertToSimplified } from './chinese';
+
+/** Lower-case letters that Unicode normalisation does not decompose. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  ð: 'd',
+  ø: 'o',
+  þ: 'th',
+  đ: 'd',
+  ħ: 'h',
+  ı: 'i',
+  ł: 'l',
+  œ: 'oe',
+  ς: 'σ',
+};
+const REPLACED_LETTERS = new RegExp(
+  `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,
+  'g',
+);
+/** Accents, Hebrew and Arabic vowel points, and invisible formatting characters. */
+const IGNORED_CHARACTERS =
+  /[\u0300-\u036f]|[\u05b0-\u05bc]|[\u064b-\u0652]|[\ufe00-\ufe0f]|[\u00ad\u200b-\u200f]/g;
+const APOSTROPHES = /['`‘’ʻʼ]/g;
+
+/** Thai, Lao, Myanmar, Khmer, Hangul, kana, Han, and emoji or other symbols. */
+const UNSPACED_RANGES =
+  '\\u0e00-\\u0eff\\u1000-\\u109f\\u1100-\\u11ff\\u1780-\\u17ff\\u2600-\\u27bf' +
+  '\\u3005-\\u3007\\u3040-\\u30fa\\u30fc-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff' +
+  '\\u{1f000}-\\u{3ffff}';
+const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_RANGES}]`, 'u');
+const WORDS = new RegExp(
+  `[${UNSPACED_RANGES}]+|\\d+|(?:(?![${UNSPACED_RANGES}\\d])[\\p{L}\\p{M}\\p{N}])+`,
+  'gu',
+);
+
+/** Removes differences of case, accent, width and Chinese script. */
+function foldText(text: string): string {
+  return convertToSimplified(
+    text
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(IGNORED_CHARACTERS, '')
+      .replace(REPLACED_LETTERS, letter => LETTER_REPLACEMENTS[letter] ?? ''),
+  );
+}
+
+/** True if `word` is in a script that has no spaces between words. */
+export function isUnspacedWord(word: string): boolean {
+  return UNSPACED_CHARACTER.test(word);
+}
+
+/** Splits folded `text` at punctuation and changes of script. "O'Brien" is one word. */
+export function splitWords(text: string): string[] {
+  return foldText(text).replace(APOSTROPHES, '').match(WORDS) ?? [];
+}
+
+/** Like `splitWords`, but "O'Brien" and "Xi'an" are two words each. */
+export function splitNameWords(name: string): string[] {
+  return splitWords(name.replace(APOSTROPHES, ' '));
+}
