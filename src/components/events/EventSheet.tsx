@@ -1,10 +1,9 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../hooks/useAppState';
-import { formatDate } from '../../i18n/dates';
 import { selectEvents } from '../../store/selectors/events';
 import { RadioRow, RowGroup, Sheet, Text } from '../ui';
+import { formatEventDate } from './formatEventDate';
 
 interface Props {
   isVisible: boolean;
@@ -44,7 +43,7 @@ export function EventSheet({
           <RadioRow
             key={id}
             title={name}
-            subtitle={formatDate(parseISO(date), 'date')}
+            subtitle={formatEventDate(date)}
             isSelected={id === eventId}
             onPress={() => chooseEvent(id)}
           />

@@ -1,1 +1,80 @@
-export const swap = {} as const;
+export const swap = {
+  title: 'Swap cards',
+  myCard: 'My card',
+  scan: 'Scan',
+  showCard: 'Show QR card',
+  editCard: 'Edit my card',
+  createCard: 'Create my card',
+  createCardHint: 'Share your name with a QR code',
+  form: {
+    name: 'Name',
+    note: 'Note',
+    notePlaceholder: 'Your team, your role, a fun fact',
+    noteLength: '{{length}} / {{maxLength}}',
+    privacy:
+      'Anyone who scans your card sees these details. It never holds the people you have saved.',
+    saved: 'Saved your card',
+  },
+  code: {
+    emptyTitle: 'Help people remember you',
+    emptyMessage:
+      'Add your name, and a photo if you like. Others scan it with Namewell.',
+    qrLabel: 'QR code of my card',
+    withPhoto: 'Holds only your name, photo and note',
+    withoutPhoto: 'Holds only your name and note',
+    includePhoto: 'Include my photo',
+    includePhotoHint: 'The code scans more easily without it',
+    tooLarge:
+      "Your photo doesn't fit in the code, so your card is shared without it. A shorter note leaves more room.",
+    unreadable:
+      "Your photo couldn't be read, so your card is shared without it. Edit your card to replace it.",
+  },
+  event: {
+    savedHere: 'People you scan are saved here',
+    noneHint: 'Tap to group the people you scan',
+  },
+  scanner: {
+    hint: "Point the camera at someone's card",
+    torchOn: 'Turn torch on',
+    torchOff: 'Turn torch off',
+    invalid: 'Not a card from this app',
+    unsupportedVersion: 'Update Namewell to read this code',
+    askTitle: 'Scan with the camera',
+    askMessage: 'The camera only reads codes here. Nothing is recorded.',
+    ask: 'Continue',
+    deniedTitle: 'Camera access is off',
+    deniedMessage: 'Allow the camera in Settings to scan codes.',
+    unavailableTitle: 'No camera is available',
+    unavailableMessage: 'This phone has no camera, or another app is using it.',
+    addManually: 'Add manually',
+  },
+  preview: {
+    title: 'Scanned card',
+    photoDropped: "This card's photo couldn't be read. The name still saves.",
+    saved: 'Saved {{name}}',
+  },
+  compare: {
+    title: 'Same person?',
+    saved: 'Already saved',
+    scanned: 'Just scanned',
+    namesakes: 'Compare with',
+    addedOn: 'Added {{date}}',
+    changes: 'If you update',
+    keepsProgress: 'Updating keeps your practice progress.',
+    noChanges: 'This card has nothing new.',
+    add: {
+      photo: 'Add the photo',
+      note: 'Add the note',
+      event: 'Add to {{eventName}}',
+    },
+    replace: {
+      photo: 'Replace the photo',
+      note: 'Replace the note',
+      event: 'Move to {{eventName}}',
+    },
+    update: 'Update saved person',
+    keep: 'Keep saved person',
+    addAnother: 'Add as another person',
+    updated: 'Updated {{name}}',
+  },
+} as const;

@@ -1,6 +1,8 @@
-import type { Event } from '../../domain/records';
+import { findActiveEvent } from '../../domain/events/activeEvent';
+import type { Event, Person } from '../../domain/records';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
+import { selectScopeItemIds } from './scopes';
 
 /** Every event, latest date first. */
 export const selectEvents = createSelector(
@@ -18,3 +20,26 @@ export function selectEvent(
 ): Event | undefined {
   return eventId ? state.events.get(eventId) : undefined;
 }
+
+export const selectActiveEvent = createSelector(
+  [(state: AppState) => state.events, (state: AppState) => state.now],
+  (events, now) => findActiveEvent(events.values(), new Date(now)),
+);
+
+export function selectEventPersonIds(
+  state: AppState,
+  eventId: string,
+): readonly string[] {
+  return selectScopeItemIds(state, { type: 'event', eventId });
+}
+
+/** The people met at an event, in name order. */
+export const selectEventPeople = createSelector(
+  [(state: AppState) => state.people, selectEventPersonIds],
+  (people, personIds): readonly Person[] =>
+    personIds
+      .flatMap(id => people.get(id) ?? [])
+      .sort((first, second) =>
+        first.searchKey.sortKey < second.searchKey.sortKey ? -1 : 1,
+      ),
+);
