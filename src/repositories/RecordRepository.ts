@@ -7,7 +7,7 @@ import {
   FORMAT_VERSION,
   FORMAT_VERSION_KEY,
   getRecordKey,
-  QUARANTINE_PREFIX,
+  QUARANTINE_NAMESPACE,
   TOMBSTONE,
 } from './keys';
 import { readSnapshot, type Snapshot } from './readSnapshot';
@@ -68,7 +68,7 @@ export class RecordRepository {
       entries[key] = record ? JSON.stringify(record) : TOMBSTONE;
       const corruptValue = this.corruptRows.get(key);
       if (corruptValue !== undefined) {
-        entries[QUARANTINE_PREFIX + key] = corruptValue;
+        entries[`${QUARANTINE_NAMESPACE}:${key}`] = corruptValue;
       }
     }
     await this.keyValueStore.setMany(entries);

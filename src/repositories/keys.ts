@@ -5,8 +5,8 @@ export const FORMAT_VERSION = 1;
 export const FORMAT_VERSION_KEY = 'meta:formatVersion';
 /** Present from the moment all data is deleted until every row is purged. */
 export const ERASE_MARKER_KEY = 'meta:erasePending';
-/** Prefixes the copy of a corrupt row whose own key was written again. */
-export const QUARANTINE_PREFIX = 'quarantine:';
+/** Holds the copy of a corrupt row whose own key was written again. */
+export const QUARANTINE_NAMESPACE = 'quarantine';
 /** The value of a deleted row until it is purged. */
 export const TOMBSTONE = 'null';
 

@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '../services/storage';
 import { splitIntoBatches } from './batches';
-import { getRecordKey, QUARANTINE_PREFIX, TOMBSTONE } from './keys';
+import { getRecordKey, QUARANTINE_NAMESPACE, TOMBSTONE } from './keys';
 import {
   createEmptyTables,
   parseRecord,
@@ -20,15 +20,17 @@ export interface Snapshot {
   obsoleteKeys: string[];
 }
 
+/** Keys by the part before their first colon. */
+type KeyGroups = Partial<Record<string, string[]>>;
+
 const LAUNCH_TABLES = TABLE_NAMES.filter(name => name !== 'reviewLogs');
 
-function listTableKeys(keys: readonly string[], table: TableName): string[] {
-  const prefix = getRecordKey(table, '');
-  return keys.filter(key => key.startsWith(prefix));
-}
-
-function getRecordId(table: TableName, key: string): string {
-  return key.slice(table.length + 1);
+function groupKeys(keys: readonly string[]): KeyGroups {
+  const groups: KeyGroups = {};
+  keys.forEach(key =>
+    (groups[key.slice(0, key.indexOf(':'))] ??= []).push(key),
+  );
+  return groups;
 }
 
 async function readTable<Name extends TableName>(
@@ -38,51 +40,52 @@ async function readTable<Name extends TableName>(
   snapshot: Snapshot,
 ): Promise<void> {
   const records = snapshot.tables[table];
+  const { getId } = TABLES[table];
+  function addRow(key: string, json: string) {
+    const record = parseRecord(table, json);
+    if (record) {
+      records.set(getId(record), record);
+    } else if (json === TOMBSTONE) {
+      snapshot.obsoleteKeys.push(key);
+    } else {
+      snapshot.corruptRows.set(key, json);
+    }
+  }
+
   for (const batch of splitIntoBatches(keys)) {
     const values = await keyValueStore.getMany(batch);
-    for (const key of batch) {
-      const json = values[key] ?? TOMBSTONE;
-      const record = json === TOMBSTONE ? undefined : parseRecord(table, json);
-      if (record) {
-        records.set(TABLES[table].getId(record), record);
-      } else if (json === TOMBSTONE) {
-        snapshot.obsoleteKeys.push(key);
-      } else {
-        snapshot.corruptRows.set(key, json);
-      }
-    }
+    batch.forEach(key => addRow(key, values[key] ?? TOMBSTONE));
   }
 }
 
-/** Drops the items of deleted packs, and the card rows of deleted items. */
-function dropDependentRows(snapshot: Snapshot, keys: readonly string[]): void {
-  const { tables, corruptRows } = snapshot;
-  const tombstoneKeys = new Set(snapshot.obsoleteKeys);
-  const itemKeys: string[] = [];
-  for (const item of tables.packItems.values()) {
-    if (tombstoneKeys.has(getRecordKey('packs', item.packId))) {
-      tables.packItems.delete(item.id);
-      itemKeys.push(getRecordKey('packItems', item.id));
-    }
-  }
+/** Drops the items of deleted packs and returns their keys. */
+function dropDeletedPackItems({ tables, obsoleteKeys }: Snapshot): string[] {
+  const tombstoneKeys = new Set(obsoleteKeys);
+  const deletedItems = [...tables.packItems.values()].filter(item =>
+    tombstoneKeys.has(getRecordKey('packs', item.packId)),
+  );
+  deletedItems.forEach(item => tables.packItems.delete(item.id));
+  return deletedItems.map(item => getRecordKey('packItems', item.id));
+}
 
-  const cardKeys: string[] = [];
-  for (const table of ['reviewLogs', 'cardStates'] as const) {
-    for (const key of listTableKeys(keys, table)) {
-      const itemId = getRecordId(table, key);
-      if (tables.people.has(itemId) || tables.packItems.has(itemId)) {
-        continue;
-      }
-      tables[table].delete(itemId);
-      const isQuarantined =
-        corruptRows.has(getRecordKey('people', itemId)) ||
-        corruptRows.has(getRecordKey('packItems', itemId));
-      if (!isQuarantined) {
-        cardKeys.push(key);
-      }
-    }
-  }
-  snapshot.obsoleteKeys = [...cardKeys, ...itemKeys, ...snapshot.obsoleteKeys];
+/** Drops the rows whose item did not load, and returns the keys of deleted items' rows. */
+function dropUnownedRows(
+  { tables, corruptRows }: Snapshot,
+  table: 'cardStates' | 'reviewLogs',
+  keys: readonly string[],
+): string[] {
+  const prefixLength = getRecordKey(table, '').length;
+  const unownedIds = keys
+    .map(key => key.slice(prefixLength))
+    .filter(id => !tables.people.has(id) && !tables.packItems.has(id));
+  unownedIds.forEach(id => tables[table].delete(id));
+  return unownedIds
+    .filter(
+      id =>
+        !corruptRows.has(getRecordKey('people', id)) &&
+        !corruptRows.has(getRecordKey('packItems', id)),
+    )
+    .map(id => getRecordKey(table, id));
 }
 
 /** Reads every row of `keys` except review logs. It writes nothing. */
@@ -90,16 +93,29 @@ export async function readSnapshot(
   keyValueStore: KeyValueStore,
   keys: readonly string[],
 ): Promise<Snapshot> {
+  const keyGroups = groupKeys(keys);
   const snapshot: Snapshot = {
     tables: createEmptyTables(),
     corruptRows: new Map(),
-    quarantinedKeys: keys.filter(key => key.startsWith(QUARANTINE_PREFIX)),
+    quarantinedKeys: keyGroups[QUARANTINE_NAMESPACE] ?? [],
     obsoleteKeys: [],
   };
   for (const table of LAUNCH_TABLES) {
-    await readTable(keyValueStore, table, listTableKeys(keys, table), snapshot);
+    await readTable(keyValueStore, table, keyGroups[table] ?? [], snapshot);
   }
-  dropDependentRows(snapshot, keys);
-  snapshot.quarantinedKeys.push(...snapshot.corruptRows.keys());
-  return snapshot;
+
+  const packItemKeys = dropDeletedPackItems(snapshot);
+  return {
+    ...snapshot,
+    quarantinedKeys: [
+      ...snapshot.quarantinedKeys,
+      ...snapshot.corruptRows.keys(),
+    ],
+    obsoleteKeys: [
+      ...dropUnownedRows(snapshot, 'reviewLogs', keyGroups.reviewLogs ?? []),
+      ...dropUnownedRows(snapshot, 'cardStates', keyGroups.cardStates ?? []),
+      ...packItemKeys,
+      ...snapshot.obsoleteKeys,
+    ],
+  };
 }

@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import * as z from 'zod/mini';
 import {
   cardStateSchema,
   eventSchema,
@@ -38,20 +38,24 @@ export interface TableRecords {
 export type TableName = keyof TableRecords;
 
 interface Table<Row> {
-  schema: ZodMiniType<Row>;
+  schema: z.ZodMiniType<Row>;
   getId(record: Row): string;
 }
 
 /** The ID of the only record in `myCard`, `settings` and `reminderSchedule`. */
 export const SINGLETON_ID = 'current';
 
+/** The schemas of large tables are compiled, since launch validates every row. */
 export const TABLES: { [Name in TableName]: Table<TableRecords[Name]> } = {
-  people: { schema: personSchema, getId: person => person.id },
-  cardStates: { schema: cardStateSchema, getId: state => state.itemId },
+  people: { schema: z.compile(personSchema), getId: person => person.id },
+  cardStates: {
+    schema: z.compile(cardStateSchema),
+    getId: state => state.itemId,
+  },
   reviewLogs: { schema: reviewLogSchema, getId: log => log.itemId },
   reviewCounts: { schema: reviewCountSchema, getId: count => count.date },
   packs: { schema: packSchema, getId: pack => pack.id },
-  packItems: { schema: packItemSchema, getId: item => item.id },
+  packItems: { schema: z.compile(packItemSchema), getId: item => item.id },
   events: { schema: eventSchema, getId: event => event.id },
   myCard: { schema: myCardSchema, getId: () => SINGLETON_ID },
   settings: { schema: settingsSchema, getId: () => SINGLETON_ID },
@@ -83,7 +87,8 @@ export function parseRecord<Name extends TableName>(
   json: string,
 ): TableRecords[Name] | undefined {
   try {
-    return TABLES[name].schema.parse(JSON.parse(json));
+    const record = JSON.parse(json);
+    return z.validate(TABLES[name].schema, record) ? record : undefined;
   } catch {
     return undefined;
   }

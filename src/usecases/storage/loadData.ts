@@ -1,40 +1,32 @@
-import { v4 as createUuid } from 'uuid';
-import { createCardState } from '../../domain/scheduling';
-import { buildSearchKey, SEARCH_KEY_VERSION } from '../../domain/search';
+import type { Person } from '../../domain/records';
+import { splitIntoBatches } from '../../repositories/batches';
+import { listRowChanges } from '../../repositories/changes';
 import { findOrphanPhotos } from '../../repositories/orphanPhotos';
+import type { Snapshot } from '../../repositories/readSnapshot';
 import { NewerFormatError } from '../../repositories/RecordRepository';
-import type { MutableTables } from '../../repositories/tables';
 import type { AppContext } from '../appContext';
 import { cleanUp } from './cleanUp';
+import { rebuildSearchKeys, replaceMissingRecords } from './repairTables';
 
-/** Makes every loaded item usable when a row that it depends on is quarantined. */
-function repairTables(tables: MutableTables, now: Date): void {
-  const { people, packs, packItems, cardStates } = tables;
-  function ensureCardState(itemType: 'person' | 'packItem', itemId: string) {
-    if (!cardStates.has(itemId)) {
-      cardStates.set(
-        itemId,
-        createCardState({ id: createUuid(), itemType, itemId }, now),
-      );
-    }
+async function removeLeftovers(
+  context: AppContext,
+  snapshot: Snapshot,
+): Promise<void> {
+  const fileNames = await context.services.photoStore.listPhotos();
+  await cleanUp(
+    context,
+    snapshot.obsoleteKeys,
+    findOrphanPhotos(fileNames, snapshot),
+  );
+}
+
+async function savePeople(
+  { repository }: AppContext,
+  people: readonly Person[],
+): Promise<void> {
+  for (const batch of splitIntoBatches(people)) {
+    await repository.commitRows(listRowChanges({ put: { people: batch } }));
   }
-
-  people.forEach(person => {
-    ensureCardState('person', person.id);
-    if (person.searchKey.version !== SEARCH_KEY_VERSION) {
-      person.searchKey = buildSearchKey(person);
-    }
-  });
-  packItems.forEach(({ id, packId }) => {
-    ensureCardState('packItem', id);
-    if (!packs.has(packId)) {
-      packs.set(packId, {
-        id: packId,
-        title: '?',
-        createdAt: now.toISOString(),
-      });
-    }
-  });
 }
 
 /** Fills the store, then removes leftovers. After a failed read it removes nothing. */
@@ -51,7 +43,8 @@ export function loadData(context: AppContext): Promise<void> {
       return;
     }
     const now = services.clock.getNow();
-    repairTables(snapshot.tables, now);
+    replaceMissingRecords(snapshot.tables, now);
+    const reindexedPeople = rebuildSearchKeys(snapshot.tables);
     store.setState({
       ...snapshot.tables,
       status: 'ready',
@@ -59,13 +52,11 @@ export function loadData(context: AppContext): Promise<void> {
       quarantineCount: snapshot.quarantinedKeys.length,
     });
 
-    // A failure here only postpones the clean-up until the next launch.
-    await services.temporaryFiles.deleteAllFiles().catch(() => undefined);
-    const fileNames = await services.photoStore.listPhotos().catch(() => []);
-    await cleanUp(
-      context,
-      snapshot.obsoleteKeys,
-      findOrphanPhotos(fileNames, snapshot),
-    );
+    // The next launch repeats whichever of these fails.
+    await Promise.allSettled([
+      services.temporaryFiles.deleteAllFiles(),
+      removeLeftovers(context, snapshot),
+      savePeople(context, reindexedPeople),
+    ]);
   });
 }
