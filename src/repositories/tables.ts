@@ -88,7 +88,9 @@ export function parseRecord<Name extends TableName>(
 ): TableRecords[Name] | undefined {
   try {
     const record = JSON.parse(json);
-    return z.validate(TABLES[name].schema, record) ? record : undefined;
+    return z.validate(TABLES[name].schema, record)
+      ? (record as TableRecords[Name])
+      : undefined;
   } catch {
     return undefined;
   }
