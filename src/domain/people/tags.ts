@@ -16,6 +16,9 @@ export function normalizeTags(
   tags: readonly string[],
   knownTags: readonly string[],
 ): string[] {
+  if (tags.length === 0) {
+    return [];
+  }
   const spellingByKey = new Map(
     [...knownTags, ...tags].reverse().map(tag => [getTagKey(tag), tag]),
   );

@@ -5,20 +5,25 @@ const HAN_CHARACTER = /\p{Script=Han}/u;
 const HAN_CHARACTERS = /\p{Script=Han}/gu;
 /** Spaces inside a Chinese name do not start another name. */
 const HAN_NAMES = /\p{Script=Han}(?:\s*\p{Script=Han})*/gu;
-const MAX_SURNAME_LENGTH = 2;
+/** Excludes characters that conversion gives another reading: 乾 qian becomes 干 gan. */
+const CONVERTIBLE_TEXT = /[^乾瞭]+/g;
+
+/** Which characters take their surname reading: the first, all, or none. */
+type SurnameMode = 'head' | 'all' | 'off';
 
 let convertScript: ((text: string) => string) | undefined;
 
 // Both dictionaries load on first use, so launch and Latin text load neither.
-function loadScriptConverter(): (text: string) => string {
+export function loadScriptConverter(): (text: string) => string {
   if (!convertScript) {
     const { Converter }: typeof OpenCC = require('opencc-js/t2cn');
-    convertScript = Converter({ from: 't', to: 'cn' });
+    // "hk" covers Hong Kong variants such as 衞 as well as standard characters.
+    convertScript = Converter({ from: 'hk', to: 'cn' });
   }
   return convertScript;
 }
 
-function loadPinyinLibrary(): typeof PinyinPro {
+export function loadPinyinLibrary(): typeof PinyinPro {
   return require('pinyin-pro');
 }
 
@@ -36,15 +41,37 @@ export function convertToSimplified(text: string): string {
   );
 }
 
-function readSyllables(hanName: string): string {
-  const name = hanName.replace(/\s/g, '');
-  return loadPinyinLibrary().pinyin(
-    convertToSimplified(name.slice(0, MAX_SURNAME_LENGTH - 1)) + name.slice(1),
-    { toneType: 'none', surname: 'head' },
-  );
+/** pinyin-pro knows surname readings for Simplified characters only. */
+function simplifyForReading(text: string): string {
+  return text.replace(CONVERTIBLE_TEXT, convertToSimplified);
 }
 
-/** Replaces each Chinese name in `text` with its toneless syllables. */
-export function replaceHanWithPinyin(text: string): string {
-  return text.replace(HAN_NAMES, hanName => ` ${readSyllables(hanName)} `);
+function replaceHanWithPinyin(text: string, surname: SurnameMode): string {
+  return text.replace(HAN_NAMES, hanName => {
+    const syllables = loadPinyinLibrary().pinyin(hanName.replace(/\s/g, ''), {
+      toneType: 'none',
+      surname,
+    });
+    return ` ${syllables} `;
+  });
+}
+
+/** Lists `name` with toneless syllables for its Han characters, likeliest reading first. */
+export function listReadings(name: string): string[] {
+  if (!hasHanCharacter(name)) {
+    return [];
+  }
+  const simplifiedName = simplifyForReading(name);
+  return [
+    replaceHanWithPinyin(simplifiedName, 'head'),
+    replaceHanWithPinyin(simplifiedName, 'all'),
+    replaceHanWithPinyin(name, 'off'),
+  ];
+}
+
+/** Returns the pinyin of the Chinese part of `name`, or "" if there is none. */
+export function getNamePinyin(name: string): string {
+  const hanText = name.match(HAN_NAMES)?.join(',') ?? '';
+  const reading = replaceHanWithPinyin(simplifyForReading(hanText), 'head');
+  return (reading.match(/[a-zü]+/g) ?? []).join(' ');
 }

@@ -1,5 +1,5 @@
 import type { Person, SearchKey } from '../records';
-import { hasHanCharacter, replaceHanWithPinyin } from './chinese';
+import { hasHanCharacter, listReadings } from './chinese';
 import { isUnspacedWord, splitNameWords, splitWords } from './words';
 
 /** Stored keys with another version are rebuilt at launch. */
@@ -38,6 +38,14 @@ function joinTokens(tokens: Iterable<string>): string {
   return Array.from(tokens, token => ` ${token}`).join('');
 }
 
+/** Builds the `details` of a key, which change without the names when people are tagged. */
+export function buildDetailTokens(
+  note: string,
+  tags: readonly string[],
+): string {
+  return joinTokens(new Set(splitWords([note, ...tags].join(' '))));
+}
+
 export function buildSearchKey({
   name,
   altName = '',
@@ -48,10 +56,8 @@ export function buildSearchKey({
   const nameWords = splitNameWords(name);
   const altNameWords = splitNameWords(altName);
   const wholeNames = [nameWords.join(''), altNameWords.join('')];
-  const readings = new Set([
-    ...[name, altName].filter(hasHanCharacter).map(replaceHanWithPinyin),
-    pinyin,
-  ]);
+  const nameReadings = listReadings(name);
+  const readings = new Set([...nameReadings, ...listReadings(altName), pinyin]);
   const otherTokens = new Set([
     ...joinSuffixes(nameWords).slice(1),
     ...joinSuffixes(altNameWords).slice(1),
@@ -60,16 +66,21 @@ export function buildSearchKey({
   const sortName =
     pinyin && hasHanCharacter(nameWords[0] ?? '')
       ? pinyin
-      : replaceHanWithPinyin(name);
+      : (nameReadings[0] ?? name);
   return {
     version: SEARCH_KEY_VERSION,
+    // `getWholeNames` reads the first two tokens.
     names: joinTokens([...wholeNames, ...otherTokens]),
-    details: joinTokens(new Set(splitWords([note, ...tags].join(' ')))),
+    details: buildDetailTokens(note, tags),
     sortKey: splitWords(sortName).join(' '),
   };
 }
 
 /** Returns the folded name and alternate name, without spaces. Either can be empty. */
-export function getWholeNames(key: SearchKey): string[] {
-  return key.names.slice(1).split(' ', 2);
+export function getWholeNames({ names }: SearchKey): {
+  name: string;
+  altName: string;
+} {
+  const tokens = names.split(' ', 3);
+  return { name: tokens[1] ?? '', altName: tokens[2] ?? '' };
 }

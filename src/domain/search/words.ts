@@ -21,6 +21,7 @@ const REPLACED_LETTERS = new RegExp(
 /** Accents, Hebrew and Arabic vowel points, and invisible formatting characters. */
 const IGNORED_CHARACTERS =
   /[\u0300-\u036f]|[\u05b0-\u05bc]|[\u064b-\u0652]|[\ufe00-\ufe0f]|[\u00ad\u200b-\u200f]/g;
+const NON_ASCII_CHARACTER = /[^ -~]/;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 
 /** Thai, Lao, Myanmar, Khmer, Hangul, kana, Han, and emoji or other symbols. */
@@ -35,7 +36,10 @@ const WORDS = new RegExp(
 );
 
 /** Removes differences of case, accent, width and Chinese script. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
+  if (!NON_ASCII_CHARACTER.test(text)) {
+    return text.toLowerCase();
+  }
   return convertToSimplified(
     text
       .normalize('NFKD')

@@ -1,12 +1,9 @@
-import { findPeopleByName } from '../../domain/people/duplicates';
-import type { Person } from '../../domain/records';
+import { createNamesakeFinder } from '../../domain/people/duplicates';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
 
 /** Selects a function that lists the saved people who are likely to be `name`. */
 export const selectNamesakeFinder = createSelector(
   [(state: AppState) => state.people],
-  people =>
-    (name: string): readonly Person[] =>
-      findPeopleByName(people, name),
+  createNamesakeFinder,
 );

@@ -25,11 +25,13 @@ export function updatePerson(
       person.photoFileName,
       photoChange,
     );
+    const previousFields = getPersonFields(person);
     const updatedPerson = buildPerson(
       { ...person, photoFileName },
-      { ...getPersonFields(person), ...fields },
+      { ...previousFields, ...fields },
       selectTags(state),
       now,
+      previousFields,
     );
     await commit({ put: { people: [updatedPerson] } });
   });
