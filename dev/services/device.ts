@@ -46,6 +46,10 @@ export const device: Device = {
         regionCode: region ?? null,
       };
     }),
+  setColorScheme(theme) {
+    document.documentElement.style.colorScheme =
+      theme === 'system' ? 'light dark' : theme;
+  },
   openSettings: () => conditions.setState({ arePermissionsDenied: false }),
 };
 

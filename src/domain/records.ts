@@ -6,6 +6,7 @@ const dateTimeSchema = z
   .check(z.regex(/^\d{4}-[01]\d-[0-3]\dT[0-2]\d:[0-5]\d:[0-5]\d\.\d{3}Z$/));
 /** A local calendar date, `yyyy-MM-dd`. */
 const dateSchema = z.iso.date();
+const timeOfDaySchema = z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 const optionalStringSchema = z.optional(z.string());
 
 export const BOXES = [1, 2, 3, 4, 5] as const;
@@ -107,7 +108,7 @@ export const settingsSchema = z.object({
   theme: z.enum(THEME_PREFERENCES),
   hasOnboarded: z.boolean(),
   reminderOn: z.boolean(),
-  reminderTime: z.string().check(z.regex(/^([01]\d|2[0-3]):[0-5]\d$/)),
+  reminderTime: timeOfDaySchema,
   statsOn: z.boolean(),
   lastReminderDate: z.optional(dateSchema),
   /** The number of quarantined records that the user has been told about. */
@@ -115,9 +116,9 @@ export const settingsSchema = z.object({
 });
 
 export const reminderScheduleSchema = z.object({
-  triggers: z.array(
-    z.object({ date: dateSchema, time: dateTimeSchema, dueCount: z.number() }),
-  ),
+  /** iOS triggers follow the wall clock when the time zone changes. */
+  reminderTime: timeOfDaySchema,
+  triggers: z.array(z.object({ date: dateSchema, time: dateTimeSchema })),
 });
 
 export type Box = (typeof BOXES)[number];

@@ -5,11 +5,12 @@ import { selectSettings } from '../store/selectors/settings';
 import { loadData } from '../usecases/storage/loadData';
 import { useAppState } from './useAppState';
 
-/** Loads the store and keeps the time, language and statistics in step with it. */
+/** Loads the store and keeps the time, language, theme and statistics in step with it. */
 export function useLaunch(): void {
   const context = useAppContext();
-  const { appLifecycle, clock, stats } = context.services;
+  const { appLifecycle, clock, device, stats } = context.services;
   const language = useAppState(state => selectSettings(state).language);
+  const theme = useAppState(state => selectSettings(state).theme);
   const statsOn = useAppState(state => selectSettings(state).statsOn);
 
   useEffect(() => {
@@ -33,5 +34,6 @@ export function useLaunch(): void {
     i18n.changeLanguage(language);
   }, [language]);
 
+  useEffect(() => device.setColorScheme(theme), [device, theme]);
   useEffect(() => stats.setEnabled(statsOn), [stats, statsOn]);
 }

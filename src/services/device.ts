@@ -1,3 +1,4 @@
+import type { ThemePreference } from '../domain/records';
 import type { DeviceLocale } from '../domain/settings';
 
 export type Unsubscribe = () => void;
@@ -21,6 +22,8 @@ export interface Device {
   getLocales(): DeviceLocale[];
   /** Opens this app's page in the system settings. */
   openSettings(): void;
+  /** Applies `theme` to system views, such as the keyboard and pickers. */
+  setColorScheme(theme: ThemePreference): void;
 }
 
 export type HapticEffect = 'selection' | 'success' | 'warning';

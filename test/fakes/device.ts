@@ -34,6 +34,7 @@ export function createFakeDevice() {
     getLocales: jest.fn(() => [
       { languageCode: 'en', scriptCode: null, regionCode: 'GB' },
     ]),
+    setColorScheme: jest.fn(),
     openSettings: jest.fn(),
   };
 }

@@ -1,6 +1,6 @@
 import { nativeApplicationVersion } from 'expo-application';
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import type { Device } from '../device';
 
 export const device: Device = {
@@ -12,5 +12,7 @@ export const device: Device = {
       // `locale.regionCode` is the phone's Region setting, not the TW of zh-TW.
       regionCode: locale.languageRegionCode,
     })),
+  setColorScheme: theme =>
+    Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
   openSettings: () => Linking.openSettings(),
 };
