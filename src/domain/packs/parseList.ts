@@ -1,0 +1,110 @@
+import { MAX_BATCH_SIZE } from '../limits';
+import { countCodePoints } from '../text';
+import { readRecords, type ListRecord } from './readRecords';
+
+/** In Unicode code points. */
+export const MAX_LIST_LENGTH = 100_000;
+
+/**
+ * The forms of each separator, which one list may mix. Separators that are
+ * rarer inside ordinary text come first, and win a tie.
+ */
+const DELIMITERS = {
+  tab: ['\t'],
+  bar: ['|', '｜'],
+  semicolon: [';', '；'],
+  equals: [' = ', '＝'],
+  dash: [' - ', ' – ', ' — ', '——'],
+  comma: [',', '，', '、'],
+  colon: [': ', '：'],
+} satisfies Record<string, string[]>;
+
+export type Separator = keyof typeof DELIMITERS;
+
+/** The pasted text as one separator splits it. */
+export interface ListTable {
+  separator: Separator;
+  records: ListRecord[];
+}
+
+export type ListError =
+  | { type: 'empty' | 'tooLong' | 'noSeparator' }
+  | { type: 'tooManyRows'; firstExcessLine: number };
+
+export type ListParseResult =
+  | { error: ListError; tables?: undefined }
+  /** Every plausible reading, the most likely first. */
+  | { error?: undefined; tables: [ListTable, ...ListTable[]] };
+
+function countPairs({ records }: ListTable): number {
+  return records.filter(({ cells }) => cells.filter(Boolean).length >= 2)
+    .length;
+}
+
+/** Tabs come from a spreadsheet and not from prose, so one pair is decisive. */
+function scoreTable(table: ListTable): number {
+  return table.separator === 'tab' ? MAX_LIST_LENGTH : countPairs(table);
+}
+
+function readTable(lines: readonly string[], separator: Separator): ListTable {
+  const [mostFrequent, ...others] = DELIMITERS[separator]
+    .map(delimiter => ({
+      delimiter,
+      lineCount: lines.filter(line => line.includes(delimiter)).length,
+    }))
+    .filter(({ lineCount }) => lineCount > 0)
+    .sort((first, second) => second.lineCount - first.lineCount)
+    .map(({ delimiter }) => delimiter);
+  return {
+    separator,
+    records: mostFrequent ? readRecords(lines, [mostFrequent, ...others]) : [],
+  };
+}
+
+/** Drops the columns that are empty in every record, such as an indent. */
+function dropEmptyColumns({ separator, records }: ListTable): ListTable {
+  const usedColumns = new Set<number>();
+  records.forEach(({ cells }) =>
+    cells.forEach((cell, column) => cell && usedColumns.add(column)),
+  );
+  return {
+    separator,
+    records: records.map(record => ({
+      ...record,
+      cells: record.cells.filter((_, column) => usedColumns.has(column)),
+    })),
+  };
+}
+
+export function parseList(text: string): ListParseResult {
+  // A code point is at most two code units; this refuses huge input without counting.
+  if (
+    text.length > 2 * MAX_LIST_LENGTH ||
+    (text.length > MAX_LIST_LENGTH && countCodePoints(text) > MAX_LIST_LENGTH)
+  ) {
+    return { error: { type: 'tooLong' } };
+  }
+  if (text.trim() === '') {
+    return { error: { type: 'empty' } };
+  }
+  const lines = text.replace(/\ufeff/g, '').split(/\r\n|[\n\r\u2028\u2029]/);
+  const [bestTable, ...otherTables] = (Object.keys(DELIMITERS) as Separator[])
+    .map(separator => dropEmptyColumns(readTable(lines, separator)))
+    .filter(table => countPairs(table) > 0)
+    .sort((first, second) => scoreTable(second) - scoreTable(first));
+  if (!bestTable) {
+    return { error: { type: 'noSeparator' } };
+  }
+  const excessRecord = bestTable.records[MAX_BATCH_SIZE];
+  if (excessRecord) {
+    return {
+      error: { type: 'tooManyRows', firstExcessLine: excessRecord.firstLine },
+    };
+  }
+  return {
+    tables: [
+      bestTable,
+      ...otherTables.filter(({ records }) => records.length <= MAX_BATCH_SIZE),
+    ],
+  };
+}

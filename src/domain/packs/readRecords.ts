@@ -1,0 +1,109 @@
+import Papa from 'papaparse';
+import { MAX_BATCH_SIZE } from '../limits';
+
+/** One non-blank record of a delimited text. Line numbers start at 1. */
+export interface ListRecord {
+  firstLine: number;
+  lastLine: number;
+  /** Trimmed, and without trailing empty cells. */
+  cells: string[];
+  hasStrayQuote: boolean;
+}
+
+/** Bounds how far an unclosed quote is followed. */
+const MAX_RECORD_LINE_COUNT = 50;
+
+/** Matches whitespace and zero-width spaces at either end. */
+const CELL_PADDING = /^[\s\u200b]+|[\s\u200b]+$/g;
+
+function cleanCells(cells: readonly string[] = []): string[] {
+  const cleanedCells = cells.map(cell => cell.replace(CELL_PADDING, ''));
+  while (cleanedCells.at(-1) === '') {
+    cleanedCells.pop();
+  }
+  return cleanedCells;
+}
+
+/**
+ * Rewrites typed quoting as CSV quoting: it removes spaces before an opening
+ * quote, and straightens the curly quotes that phone keyboards insert.
+ */
+function normalizeQuotes(text: string, delimiter: string): string {
+  const separator = delimiter.replace('|', '\\|');
+  const curlyQuotedCell = new RegExp(
+    `(^|${separator}) *“([^“”"\\n]*)” *(?=${separator}|$)`,
+    'gm',
+  );
+  return text
+    .replace(curlyQuotedCell, (match, prefix: string, content: string) =>
+      content.includes(delimiter) ? `${prefix}"${content}"` : match,
+    )
+    .replace(new RegExp(`(^|${separator}) +"(?!")`, 'gm'), '$1"');
+}
+
+/** Returns undefined unless the quotes of the first record in `text` are well formed. */
+function parseQuotedRecord(
+  text: string,
+  delimiter: string,
+): string[] | undefined {
+  const { data, errors } = Papa.parse<string[]>(
+    normalizeQuotes(text, delimiter),
+    { delimiter, newline: '\n', preview: 1 },
+  );
+  const [cells = []] = data;
+  // Two stray quotes on different lines look like one multi-line cell.
+  const hasMergedRecords = cells.some(
+    cell => cell.includes('\n') && (cells.length === 1 || cell.includes('\t')),
+  );
+  return errors.length > 0 || hasMergedRecords ? undefined : cells;
+}
+
+function readRecord(
+  lines: readonly string[],
+  lineIndex: number,
+  delimiter: string,
+): ListRecord {
+  const line = lines[lineIndex] ?? '';
+  const hasQuote = /["“]/.test(line);
+  const quotedCells = hasQuote
+    ? parseQuotedRecord(
+        lines.slice(lineIndex, lineIndex + MAX_RECORD_LINE_COUNT).join('\n'),
+        delimiter,
+      )
+    : undefined;
+  // Without valid quoting the line is read literally, so it absorbs no other line.
+  const cells = quotedCells ?? line.split(delimiter);
+  return {
+    firstLine: lineIndex + 1,
+    lastLine: lineIndex + cells.join('').split('\n').length,
+    cells: cleanCells(cells),
+    hasStrayQuote:
+      !quotedCells && cells.some(cell => cell.split('"').length % 2 === 0),
+  };
+}
+
+/**
+ * Splits each record at the first of `delimiters` that gives it two cells.
+ * It stops one record past `MAX_BATCH_SIZE`.
+ */
+export function readRecords(
+  lines: readonly string[],
+  delimiters: readonly [string, ...string[]],
+): ListRecord[] {
+  const records: ListRecord[] = [];
+  let lineIndex = 0;
+  while (lineIndex < lines.length && records.length <= MAX_BATCH_SIZE) {
+    let record = readRecord(lines, lineIndex, delimiters[0]);
+    for (const delimiter of delimiters.slice(1)) {
+      if (record.cells.length === 1) {
+        const candidate = readRecord(lines, lineIndex, delimiter);
+        record = candidate.cells.length > 1 ? candidate : record;
+      }
+    }
+    if (record.cells.length > 0) {
+      records.push(record);
+    }
+    lineIndex = record.lastLine;
+  }
+  return records;
+}

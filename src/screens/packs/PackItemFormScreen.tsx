@@ -1,0 +1,155 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { DeleteItemButton } from '../../components/packs/DeleteItemButton';
+import { PhotoField } from '../../components/photo/PhotoField';
+import {
+  Badge,
+  Button,
+  FormTextField,
+  Header,
+  Screen,
+  useLeaveGuard,
+} from '../../components/ui';
+import { useAppContext } from '../../context/AppContextProvider';
+import { useShowToast } from '../../context/ToastProvider';
+import {
+  getPackItemSchema,
+  type PackItemFields,
+} from '../../domain/packs/packFields';
+import { useAction } from '../../hooks/useAction';
+import { useAppState } from '../../hooks/useAppState';
+import type { StackScreenProps } from '../../navigation/routes';
+import { sizes } from '../../theme/tokens';
+import { addPackItems } from '../../usecases/packs/addPackItems';
+import { updatePackItem } from '../../usecases/packs/updatePackItem';
+import type { PhotoChange } from '../../usecases/storage/photoChange';
+
+export function PackItemFormScreen({
+  navigation,
+  route,
+}: StackScreenProps<'PackItemForm'>): ReactElement {
+  const { packId, itemId } = route.params;
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const showToast = useShowToast();
+  const item = useAppState(state =>
+    itemId ? state.packItems.get(itemId) : undefined,
+  );
+  const [photoChange, setPhotoChange] = useState<PhotoChange>();
+  const [addedCount, setAddedCount] = useState(0);
+  const hasImage = Boolean(
+    photoChange === undefined ? item?.photoFileName : photoChange,
+  );
+  const { control, formState, handleSubmit, setFocus, clearErrors, reset } =
+    useForm<PackItemFields>({
+      resolver: zodResolver(getPackItemSchema(hasImage)),
+      defaultValues: { prompt: item?.prompt ?? '', answer: item?.answer ?? '' },
+    });
+  const { discardDialog, allowLeaving } = useLeaveGuard(
+    formState.isDirty || photoChange !== undefined,
+  );
+
+  function leaveScreen() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function finishEditing() {
+    showToast({ message: t('packs.item.saved') });
+    leaveScreen();
+  }
+
+  // The header counts these saves, because the keyboard would cover a toast.
+  function startNextItem() {
+    AccessibilityInfo.announceForAccessibility(t('packs.item.saved'));
+    setAddedCount(count => count + 1);
+    setPhotoChange(undefined);
+    setFocus('prompt');
+    reset();
+  }
+
+  const save = useAction((onSaved: () => void) =>
+    handleSubmit(async fields => {
+      if (itemId) {
+        await updatePackItem(context, itemId, fields, photoChange);
+      } else {
+        await addPackItems(context, packId, [
+          { ...fields, photoUri: photoChange ?? undefined },
+        ]);
+      }
+      onSaved();
+    })(),
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          exit="close"
+          title={t(itemId ? 'packs.item.edit' : 'packs.item.add')}
+        >
+          {itemId && (
+            <DeleteItemButton itemId={itemId} onDeleted={leaveScreen} />
+          )}
+          {addedCount > 0 && (
+            <Badge
+              tone="solid"
+              label={t('packs.added', { count: addedCount })}
+            />
+          )}
+        </Header>
+      }
+      footer={
+        <>
+          {!itemId && (
+            <Button
+              variant="tinted"
+              label={t('packs.item.saveAndAdd')}
+              onPress={() => save.runAction(startNextItem)}
+            />
+          )}
+          <Button
+            label={t('common.save')}
+            isPending={save.isPending}
+            onPress={() => save.runAction(finishEditing)}
+          />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="prompt"
+        label={t('packs.item.prompt')}
+        placeholder={t('packs.item.promptPlaceholder')}
+        hint={t('packs.item.promptHint')}
+        multiline
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('answer')}
+        style={styles.input}
+      />
+      <FormTextField
+        control={control}
+        name="answer"
+        label={t('packs.item.answer')}
+        placeholder={t('packs.item.answerPlaceholder')}
+        multiline
+        style={styles.input}
+      />
+      <PhotoField
+        photoFileName={item?.photoFileName}
+        change={photoChange}
+        onChange={change => {
+          setPhotoChange(change);
+          clearErrors('prompt');
+        }}
+      />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ input: { minHeight: sizes.control } });
