@@ -1,4 +1,48 @@
 import type { contacts as english } from '../en/contacts';
 import type { Translation } from '../translation';
 
-export const contacts: Translation<typeof english> = {};
+export const contacts: Translation<typeof english> = {
+  title: '从通讯录导入',
+  continue: '继续',
+  explanation: {
+    title: '添加你已经认识的人',
+    message: '手机会询问是否允许 Namewell 读取通讯录。',
+    choiceTitle: '由你来选',
+    choiceMessage: '只添加你选中的人。',
+    fieldsTitle: '只有姓名和照片',
+    fieldsMessage: '不保存电话或地址。',
+    readOnlyTitle: '不会更改通讯录',
+    readOnlyMessage: '通讯录保持原样，也不会离开这部手机。',
+  },
+  deniedTitle: '通讯录权限已关闭',
+  deniedMessage: '没有读取任何内容。要从通讯录选人，请在设置中允许访问。',
+  failedTitle: '无法读取通讯录',
+  failedMessage: '没有更改任何内容，请稍后重试。',
+  emptyTitle: '没有可显示的联系人',
+  emptyMessage: '这部手机的通讯录是空的。',
+  addManually: '手动添加',
+  limited:
+    'Namewell 只能看到你共享的联系人。要共享更多，请打开设置并点按“通讯录”。',
+  nameless_other: '有 {{count}} 位联系人没有姓名，在通讯录中补上后即可导入。',
+  search: '搜索联系人',
+  searchPlaceholder: '姓名或拼音',
+  noMatchTitle: '没有匹配的联系人',
+  noMatchMessage: '请检查拼写，或只输入姓名的一部分。',
+  shownCount_other: '{{count}} 位联系人',
+  selectedCount: '已选 {{count}} 人（最多 {{maxCount}} 人）',
+  limitReached: '已选 {{maxCount}} 人，达到单次上限',
+  selectAll: '全选',
+  clear: '清除',
+  alreadyAdded: '已添加',
+  namesake: '与已保存的人物同名',
+  nameTooLong: '姓名超过 {{maxLength}} 个字符',
+  import_other: '导入 {{count}} 人',
+  importing: '正在导入',
+  progress: '{{processedCount}} / {{totalCount}}',
+  added_other: '已添加 {{count}} 人',
+  ready: '已保存到“人物”，可以开始练习了。',
+  noneAdded: '没有更改任何内容。',
+  skipped_other: '有 {{count}} 位联系人因在通讯录中有变动而被跳过。',
+  unreadablePhotos_other:
+    '有 {{count}} 张照片无法读取。姓名已导入，照片可以之后再添加。',
+};

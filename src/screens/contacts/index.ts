@@ -1,3 +1,6 @@
 import type { StackScreens } from '../../navigation/routes';
+import { ContactsImportScreen } from './ContactsImportScreen';
 
-export const contactsScreens: StackScreens = {};
+export const contactsScreens: StackScreens = {
+  ContactsImport: ContactsImportScreen,
+};

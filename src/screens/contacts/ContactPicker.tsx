@@ -1,0 +1,141 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ContactRows } from '../../components/contacts/ContactRows';
+import { ImportProgress } from '../../components/contacts/ImportProgress';
+import { SelectionBar } from '../../components/contacts/SelectionBar';
+import {
+  BatchGroupChips,
+  type BatchGroups,
+} from '../../components/import/BatchGroupChips';
+import {
+  Button,
+  Screen,
+  SearchField,
+  useLeaveGuard,
+} from '../../components/ui';
+import { useAppContext } from '../../context/AppContextProvider';
+import { useShowToast } from '../../context/ToastProvider';
+import { searchContacts } from '../../domain/contacts/contactSearch';
+import { useAction } from '../../hooks/useAction';
+import { spacing } from '../../theme/tokens';
+import {
+  importContacts,
+  type ImportReport,
+} from '../../usecases/contacts/importContacts';
+import type { ContactList } from '../../usecases/contacts/loadContactList';
+import { useContactSelection } from './useContactSelection';
+
+interface Props {
+  header: ReactElement;
+  list: ContactList;
+  isLimited: boolean;
+  /** Called after an import that needs explaining; any other closes the screen. */
+  onReport(report: ImportReport): void;
+}
+
+export function ContactPicker({
+  header,
+  list,
+  isLimited,
+  onReport,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useAppContext();
+  const showToast = useShowToast();
+  const [query, setQuery] = useState('');
+  const [groups, setGroups] = useState<BatchGroups>({ tags: [] });
+  const [processedCount, setProcessedCount] = useState(0);
+  const shownContacts = useMemo(
+    () => searchContacts(list.contacts, query),
+    [list, query],
+  );
+  const selection = useContactSelection(shownContacts);
+  const selectedCount = selection.selectedIds.size;
+  const { discardDialog, allowLeaving } = useLeaveGuard(selectedCount > 0);
+  const controllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  const save = useAction(async () => {
+    Keyboard.dismiss();
+    setProcessedCount(0);
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const report = await importContacts(context, [...selection.selectedIds], {
+      groups,
+      signal,
+      onProgress: setProcessedCount,
+    });
+    if (!report || !navigation.isFocused()) {
+      return;
+    }
+    if (report.skippedCount > 0 || report.namesWithoutPhoto.length > 0) {
+      onReport(report);
+      return;
+    }
+    showToast({ message: t('contacts.added', { count: report.addedCount }) });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  if (save.isPending) {
+    return (
+      <Screen header={header}>
+        <ImportProgress
+          processedCount={processedCount}
+          totalCount={selectedCount}
+          onCancel={() => controllerRef.current?.abort()}
+        />
+        {discardDialog}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isScrollable={false}
+      header={header}
+      footer={
+        selectedCount > 0 && (
+          <>
+            <BatchGroupChips groups={groups} onChange={setGroups} />
+            <Button
+              label={t('contacts.import', { count: selectedCount })}
+              onPress={save.runAction}
+            />
+          </>
+        )
+      }
+    >
+      <View style={styles.controls}>
+        <SearchField
+          label={t('contacts.search')}
+          placeholder={t('contacts.searchPlaceholder')}
+          value={query}
+          onChangeText={setQuery}
+        />
+        <SelectionBar
+          shownCount={shownContacts.length}
+          selectedCount={selectedCount}
+          canSelectMore={selection.canSelectMore}
+          onSelectAll={selection.selectAllShown}
+          onClear={selection.clearSelection}
+        />
+      </View>
+      <ContactRows
+        contacts={shownContacts}
+        query={query}
+        namelessCount={list.namelessCount}
+        isLimited={isLimited}
+        selectedIds={selection.selectedIds}
+        onToggle={selection.toggleContact}
+      />
+      {discardDialog}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.md },
+});
