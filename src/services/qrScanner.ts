@@ -4,7 +4,10 @@ import type { PermissionStatus, Unsubscribe } from './device';
 export interface ScannerViewProps {
   isActive: boolean;
   isTorchOn: boolean;
+  /** Called for every frame in which a code is decoded. */
   onScan(text: string): void;
+  /** Called each time the camera starts. */
+  onStart(camera: { hasTorch: boolean }): void;
   /** Called when the device has no usable camera. */
   onUnavailable(): void;
 }

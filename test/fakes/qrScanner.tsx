@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createFakePermission } from './permission';
 
-/** Fire `scan` or `unavailable` on the element with the test ID `scanner`. */
+/** Fire `scan`, `start` or `unavailable` on the element with the test ID `scanner`. */
 export function createFakeQrScanner() {
   return {
     ...createFakePermission(),
