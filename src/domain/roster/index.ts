@@ -1,24 +1,33 @@
-import type { Rectangle } from '../geometry';
+import {
+  buildNamedRows,
+  buildUnnamedRows,
+  sortInReadingOrder,
+} from './buildRows';
+import { readPhotoLayouts } from './layout/photoLayout';
+import { scoreEntries } from './layout/scoring';
+import { readTextLayout } from './layout/textLayout';
+import { prepareFaces, prepareLines } from './prepareInput';
+import { sortByScore } from './statistics';
 import type { RosterInput, RosterRow } from './types';
 
 export type { RosterInput, RosterRow } from './types';
 
-const NAME_PATTERN = /^[\p{L}][\p{L} .'’-]+$/u;
-
-function getDistance(face: Rectangle, box: Rectangle): number {
-  return Math.hypot(box.x - face.x, box.y - face.y);
-}
-
 /** Pairs the faces and names of a list screenshot, in reading order. */
-export function suggestRosterRows({ faces, lines }: RosterInput): RosterRow[] {
-  const names = lines.filter(line => NAME_PATTERN.test(line.text));
-  return faces
-    .map((face, faceIndex) => ({ face, faceIndex }))
-    .sort((a, b) => a.face.y - b.face.y)
-    .map(({ face, faceIndex }) => {
-      const [nearest] = [...names].sort(
-        (a, b) => getDistance(face, a.box) - getDistance(face, b.box),
-      );
-      return { name: nearest?.text ?? '', faceIndex };
-    });
+export function suggestRosterRows(input: RosterInput): RosterRow[] {
+  const faces = prepareFaces(input);
+  const lines = prepareLines(input);
+  const candidates = lines.filter(line => line.nameScore > 0.1);
+  const readings = [
+    ...readPhotoLayouts(faces, candidates),
+    readTextLayout(lines),
+  ];
+  const [entries = []] = sortByScore(readings, scoreEntries);
+  const namedFaces = new Set(entries.map(entry => entry.face));
+  return sortInReadingOrder([
+    ...buildNamedRows(entries, lines),
+    ...buildUnnamedRows(
+      faces.filter(face => !namedFaces.has(face)),
+      entries,
+    ),
+  ]);
 }

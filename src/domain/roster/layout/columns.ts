@@ -1,0 +1,71 @@
+import type { Line } from '../types';
+import {
+  findNearY,
+  getHorizontalGap,
+  isSameColumn,
+  isSameRow,
+} from './regions';
+
+/** The number of recent lines of a column that a new line is compared with. */
+const COMPARED_LINE_COUNT = 3;
+
+function countAlignedLines(column: Line[], line: Line): number {
+  return column
+    .slice(-COMPARED_LINE_COUNT)
+    .filter(other => isSameColumn(other, line)).length;
+}
+
+/** Groups `lines`, which are ordered by `centerY`, into aligned columns. */
+export function findColumns(lines: readonly Line[]): Line[][] {
+  const columns: Line[][] = [];
+  for (const line of lines) {
+    let bestColumn: Line[] | undefined;
+    let bestCount = 0;
+    for (const column of columns) {
+      const count = countAlignedLines(column, line);
+      if (count > bestCount) {
+        bestColumn = column;
+        bestCount = count;
+      }
+    }
+    if (bestColumn) {
+      bestColumn.push(line);
+    } else {
+      columns.push([line]);
+    }
+  }
+  return columns;
+}
+
+/** Finds a table header above `cells` whose text matches one of `patterns`. */
+export function findHeader(
+  cells: readonly Line[],
+  lines: readonly Line[],
+  patterns: RegExp[],
+): Line | undefined {
+  const middleCell = cells[Math.floor(cells.length / 2)];
+  return (
+    middleCell &&
+    lines.find(
+      line =>
+        line.bottom < middleCell.top &&
+        getHorizontalGap(line, middleCell) === 0 &&
+        patterns.some(pattern => pattern.test(line.name)),
+    )
+  );
+}
+
+/** Finds the nearest line on one `side` of `name`, in the same row. */
+export function findAdjacentCell(
+  name: Line,
+  lines: readonly Line[],
+  side: 'left' | 'right',
+): Line | undefined {
+  return findNearY(lines, name.centerY, name.fontSize)
+    .filter(
+      line =>
+        isSameRow(name, line) &&
+        (side === 'left' ? line.right < name.left : line.left > name.right),
+    )
+    .sort((a, b) => getHorizontalGap(name, a) - getHorizontalGap(name, b))[0];
+}
