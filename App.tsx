@@ -11,6 +11,7 @@ import { ThemeProvider, useTheme } from './src/context/ThemeProvider';
 import { ToastProvider } from './src/context/ToastProvider';
 import { useAppState } from './src/hooks/useAppState';
 import { useLaunch } from './src/hooks/useLaunch';
+import { useReminderSync } from './src/hooks/useReminderSync';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LaunchScreen } from './src/screens/launch/LaunchScreen';
 import { QuarantineDialog } from './src/screens/launch/QuarantineDialog';
@@ -18,6 +19,7 @@ import type { Services } from './src/services';
 
 function AppContent(): ReactElement {
   useLaunch();
+  useReminderSync();
   const { isDark } = useTheme();
   const isReady = useAppState(state => state.status === 'ready');
   return (

@@ -1,4 +1,8 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 import { useReducedMotion, useTheme } from '../context/ThemeProvider';
@@ -15,6 +19,7 @@ import { selectSettings } from '../store/selectors/settings';
 import type { StackRoutes } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 import { TabNavigator } from './TabNavigator';
+import { useReminderPress } from './useReminderPress';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -32,6 +37,8 @@ export function RootNavigator(): ReactElement {
   const { colors, tones, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
   const hasOnboarded = useAppState(state => selectSettings(state).hasOnboarded);
+  const navigationRef = useNavigationContainerRef<StackRoutes>();
+  useReminderPress(navigationRef);
   const navigationTheme = {
     ...DefaultTheme,
     dark: isDark,
@@ -45,7 +52,7 @@ export function RootNavigator(): ReactElement {
     },
   };
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       <Stack.Navigator
         screenLayout={ScreenLayout}
         screenOptions={{

@@ -1,0 +1,3 @@
+export * from './plan';
+export * from './reminderTime';
+export * from './schedule';
