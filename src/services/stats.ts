@@ -10,6 +10,7 @@ export interface Stats {
   recordEvent(event: StatsEvent): void;
   /** Disabling empties the queue and drops later events. */
   setEnabled(isEnabled: boolean): void;
+  clearEvents(): void;
   getQueuedEvents(): readonly StatsEvent[];
 }
 
@@ -30,6 +31,9 @@ export function createStatsQueue(): Stats {
       if (!isEnabled) {
         events = [];
       }
+    },
+    clearEvents() {
+      events = [];
     },
     getQueuedEvents: () => events,
   };

@@ -1,3 +1,4 @@
 import type { StackScreens } from '../../navigation/routes';
+import { PrivacyScreen } from './PrivacyScreen';
 
-export const youScreens: StackScreens = {};
+export const youScreens: StackScreens = { Privacy: PrivacyScreen };
