@@ -10,7 +10,6 @@ export const swap = {
     name: 'Name',
     note: 'Note',
     notePlaceholder: 'Your team, your role, a fun fact',
-    noteLength: '{{length}} / {{maxLength}}',
     privacy:
       'Anyone who scans your card sees these details. It never holds the people you have saved.',
     saved: 'Saved your card',
@@ -39,9 +38,6 @@ export const swap = {
     torchOff: 'Turn torch off',
     invalid: 'Not a card from this app',
     unsupportedVersion: 'Update Namewell to read this code',
-    askTitle: 'Scan with the camera',
-    askMessage: 'The camera only reads codes here. Nothing is recorded.',
-    ask: 'Continue',
     deniedTitle: 'Camera access is off',
     deniedMessage: 'Allow the camera in Settings to scan codes.',
     unavailableTitle: 'No camera is available',

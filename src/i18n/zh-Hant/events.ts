@@ -4,6 +4,8 @@ import type { Translation } from '../translation';
 export const events: Translation<typeof english> = {
   create: '建立活動',
   join: '加入活動',
+  createShort: '建立',
+  joinShort: '加入',
   editTitle: '編輯活動',
   active: '進行中',
   emptyTitle: '還沒有活動',
@@ -16,24 +18,25 @@ export const events: Translation<typeof english> = {
   joined: '已加入{{name}}',
   code: {
     title: '活動代碼',
-    show: '出示活動代碼',
     qrLabel: '{{name}}的 QR 碼',
     hint: '其他人掃描或輸入代碼即可加入。其中不含任何人物。',
   },
   typed: {
     tab: '輸入代碼',
+    instead: '改為輸入代碼',
+    codeHint: 'QR 碼下方的 8 個字元',
     defaultName: '活動 {{code}}',
     hint: '輸入的代碼不含名稱和日期。之後掃描活動 QR 碼即可補上。',
     wrongLength: '代碼由 8 個英文字母和數字組成',
     ambiguousCharacter: '代碼不含 0、O、1 和 I',
   },
   scanned: {
+    title: '要加入這個活動嗎？',
     hint: '將相機對準活動 QR 碼',
     alreadyJoined: '你已加入這個活動：{{name}}。',
     fillsIn: '這會更新你用代碼加入的「{{name}}」的名稱和日期。',
   },
   detail: {
-    people: '在這裡認識的人',
     addPerson: '新增人物',
     emptyTitle: '這裡還沒有人',
     emptyMessage: '認識新朋友時交換名片，或手動新增。',

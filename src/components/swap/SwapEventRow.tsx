@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Event } from '../../domain/records';
+import { useAppState } from '../../hooks/useAppState';
+import { EventSheet } from '../events/EventSheet';
+import { IconTile, ListRow } from '../ui';
+
+interface Props {
+  event: Event | undefined;
+  onChange(eventId: string | undefined): void;
+}
+
+/** Shows and changes the event that scanned cards go into. */
+export function SwapEventRow({ event, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasEvents = useAppState(state => state.events.size > 0);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <ListRow
+        title={
+          event?.name ?? t(hasEvents ? 'common.event.none' : 'events.join')
+        }
+        subtitle={t(event ? 'swap.event.savedHere' : 'swap.event.noneHint')}
+        maxLineCount={2}
+        leading={
+          <IconTile
+            icon="calendar-outline"
+            tone={event ? 'primary' : 'neutral'}
+          />
+        }
+        hasChevron
+        onPress={() =>
+          hasEvents
+            ? setIsSheetVisible(true)
+            : navigation.navigate('JoinEvent', { shouldReturn: true })
+        }
+      />
+      <EventSheet
+        isVisible={isSheetVisible}
+        eventId={event?.id}
+        onChange={onChange}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
