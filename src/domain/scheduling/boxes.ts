@@ -1,6 +1,9 @@
 import type { Box } from '../records';
 
-export type MemoryLevel = 'slipping' | 'learning' | 'solid';
+export const MEMORY_LEVELS = ['slipping', 'learning', 'solid'] as const;
+
+export type MemoryLevel = (typeof MEMORY_LEVELS)[number];
+export type BoxCounts = Record<Box, number>;
 
 export function getMemoryLevel(box: Box): MemoryLevel {
   if (box <= 2) {

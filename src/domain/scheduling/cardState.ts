@@ -5,7 +5,7 @@ import type { Box, CardState, Rating } from '../records';
 
 const INTERVAL_DAYS: Record<Box, number> = { 1: 1, 2: 3, 3: 7, 4: 14, 5: 30 };
 const NEXT_BOX: Record<Box, Box> = { 1: 2, 2: 3, 3: 4, 4: 5, 5: 5 };
-const FORGOT_DELAY_MINUTES = 10;
+export const FORGOT_DELAY_MINUTES = 10;
 
 /** Returns the state of a new or reset card: box 1, due at `now`. */
 export function createCardState(
@@ -20,31 +20,42 @@ function addInterval(now: Date, dayCount: number): Date {
   return addHours(addDays(now, Math.floor(dayCount)), (dayCount % 1) * 24);
 }
 
+/** Returns the days until a card in `box` is due again; Hard can give a half day. */
+export function getIntervalDays(box: Box, rating: 'hard' | 'good'): number {
+  return rating === 'good'
+    ? INTERVAL_DAYS[NEXT_BOX[box]]
+    : Math.max(1, INTERVAL_DAYS[box] / 2);
+}
+
 export function applyRating(
   cardState: CardState,
   rating: Rating,
   now: Date,
 ): CardState {
   const reviewedState = { ...cardState, lastReviewedAt: now.toISOString() };
-  switch (rating) {
-    case 'good': {
-      const box = NEXT_BOX[cardState.box];
-      const dueAt = addInterval(now, INTERVAL_DAYS[box]).toISOString();
-      return { ...reviewedState, box, dueAt };
-    }
-    case 'hard': {
-      const dayCount = Math.max(1, INTERVAL_DAYS[cardState.box] / 2);
-      return {
-        ...reviewedState,
-        dueAt: addInterval(now, dayCount).toISOString(),
-      };
-    }
-    case 'forgot':
-      return {
-        ...reviewedState,
-        box: 1,
-        lapses: cardState.lapses + 1,
-        dueAt: addMinutes(now, FORGOT_DELAY_MINUTES).toISOString(),
-      };
+  if (rating === 'forgot') {
+    return {
+      ...reviewedState,
+      box: 1,
+      lapses: cardState.lapses + 1,
+      dueAt: addMinutes(now, FORGOT_DELAY_MINUTES).toISOString(),
+    };
   }
+  const dayCount = getIntervalDays(cardState.box, rating);
+  return {
+    ...reviewedState,
+    box: rating === 'good' ? NEXT_BOX[cardState.box] : cardState.box,
+    dueAt: addInterval(now, dayCount).toISOString(),
+  };
+}
+
+/** Rates a card that is not due. Only Forgot changes `box` and `dueAt`. */
+export function applyEarlyRating(
+  cardState: CardState,
+  rating: Rating,
+  now: Date,
+): CardState {
+  return rating === 'forgot'
+    ? applyRating(cardState, rating, now)
+    : { ...cardState, lastReviewedAt: now.toISOString() };
 }

@@ -1,12 +1,12 @@
-import type { Box, CardState } from '../../domain/records';
-import type { PracticeScope } from '../../domain/scheduling';
+import type { CardState } from '../../domain/records';
+import type { BoxCounts, PracticeScope } from '../../domain/scheduling';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
 
 export interface ScopeSummary {
   cardCount: number;
   dueCount: number;
-  boxCounts: Record<Box, number>;
+  boxCounts: BoxCounts;
   /** The earliest `dueAt` in the future. */
   nextDueAt?: string;
 }
@@ -67,34 +67,48 @@ export function selectScopeItemIds(
   }
 }
 
-function summarizeCards(
-  itemIds: readonly string[],
-  cardStates: ReadonlyMap<string, CardState>,
+/** Keyed by the result of `selectScopeItemIds`. */
+const selectCardCache = createSelector(
+  [(state: AppState) => state.cardStates],
+  () => new WeakMap<readonly string[], readonly CardState[]>(),
+);
+
+/** The result keeps its identity until the scope's items or any card state change. */
+export function selectScopeCards(
+  state: AppState,
+  scope: PracticeScope,
+): readonly CardState[] {
+  const { cardStates } = state;
+  const cache = selectCardCache(state);
+  const itemIds = selectScopeItemIds(state, scope);
+  // Launch and every commit give each item a card state.
+  const cards =
+    cache.get(itemIds) ?? itemIds.map(itemId => cardStates.get(itemId)!);
+  cache.set(itemIds, cards);
+  return cards;
+}
+
+export function summarizeCards(
+  cards: readonly CardState[],
   now: string,
 ): ScopeSummary {
-  const summary: ScopeSummary = {
-    cardCount: itemIds.length,
-    dueCount: 0,
-    boxCounts: { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 },
-  };
-  for (const itemId of itemIds) {
-    const card = cardStates.get(itemId);
-    if (!card) {
-      continue;
+  const boxCounts = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  let dueCount = 0;
+  let nextDueAt: string | undefined;
+  cards.forEach(({ box, dueAt }) => {
+    boxCounts[box] += 1;
+    if (dueAt <= now) {
+      dueCount += 1;
+    } else if (!nextDueAt || dueAt < nextDueAt) {
+      nextDueAt = dueAt;
     }
-    summary.boxCounts[card.box] += 1;
-    if (card.dueAt <= now) {
-      summary.dueCount += 1;
-    } else if (!summary.nextDueAt || card.dueAt < summary.nextDueAt) {
-      summary.nextDueAt = card.dueAt;
-    }
-  }
-  return summary;
+  });
+  return { cardCount: cards.length, dueCount, boxCounts, nextDueAt };
 }
 
 const selectSummaryCache = createSelector(
-  [(state: AppState) => state.cardStates, (state: AppState) => state.now],
-  () => new Map<readonly string[], ScopeSummary>(),
+  [(state: AppState) => state.now],
+  () => new WeakMap<readonly CardState[], ScopeSummary>(),
 );
 
 /** Each scope is summarised once per change of card states or time. */
@@ -103,9 +117,8 @@ export function selectScopeSummary(
   scope: PracticeScope,
 ): ScopeSummary {
   const cache = selectSummaryCache(state);
-  const itemIds = selectScopeItemIds(state, scope);
-  const summary =
-    cache.get(itemIds) ?? summarizeCards(itemIds, state.cardStates, state.now);
-  cache.set(itemIds, summary);
+  const cards = selectScopeCards(state, scope);
+  const summary = cache.get(cards) ?? summarizeCards(cards, state.now);
+  cache.set(cards, summary);
   return summary;
 }

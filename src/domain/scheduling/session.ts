@@ -1,0 +1,70 @@
+import type { CardState, Rating, Review } from '../records';
+import { getMemoryLevel } from './boxes';
+
+/** One committed rating, with everything that undoing it needs. */
+export interface Answer {
+  review: Review;
+  previousCardState: CardState;
+  cardState: CardState;
+}
+
+export interface SessionResult {
+  cardCount: number;
+  /** Each card counts once, by its first rating. */
+  ratingCounts: Record<Rating, number>;
+  /** Cards that ended in a higher box than they started in. */
+  promotedCount: number;
+  newlySolidCount: number;
+  /** Cards first rated Forgot, then cards first rated Hard. */
+  difficultItemIds: string[];
+}
+
+/**
+ * Returns `itemIds`, followed once by each card that was rated Forgot. The
+ * current card is at index `answers.length`.
+ */
+export function buildQueue(
+  itemIds: readonly string[],
+  answers: readonly Answer[],
+): string[] {
+  const forgottenItemIds = answers
+    .filter(({ review }) => review.rating === 'forgot')
+    .map(({ cardState }) => cardState.itemId);
+  return [...itemIds, ...new Set(forgottenItemIds)];
+}
+
+export function summarizeAnswers(answers: readonly Answer[]): SessionResult {
+  const finalStates = new Map(
+    answers.map(({ cardState }) => [cardState.itemId, cardState]),
+  );
+  // Re-queued cards follow all others, so the leading answers are the first ones.
+  const firstAnswers = answers.slice(0, finalStates.size);
+  const promotions = firstAnswers
+    .map(({ previousCardState: { itemId, box } }) => ({
+      startBox: box,
+      endBox: finalStates.get(itemId)!.box,
+    }))
+    .filter(({ startBox, endBox }) => endBox > startBox);
+
+  function listItemIds(rating: Rating): string[] {
+    return firstAnswers
+      .filter(({ review }) => review.rating === rating)
+      .map(({ cardState }) => cardState.itemId);
+  }
+
+  return {
+    cardCount: firstAnswers.length,
+    ratingCounts: {
+      forgot: listItemIds('forgot').length,
+      hard: listItemIds('hard').length,
+      good: listItemIds('good').length,
+    },
+    promotedCount: promotions.length,
+    newlySolidCount: promotions.filter(
+      ({ startBox, endBox }) =>
+        getMemoryLevel(startBox) !== 'solid' &&
+        getMemoryLevel(endBox) === 'solid',
+    ).length,
+    difficultItemIds: [...listItemIds('forgot'), ...listItemIds('hard')],
+  };
+}
