@@ -11,6 +11,9 @@ test.each([
   expect(getHintLetter(answer)).toBe(letter);
 });
 
-test.each(['水', 'K.', '🙂'])('%s has no hint, which would be all of it', answer => {
-  expect(getHintLetter(answer)).toBeUndefined();
-});
+test.each(['水', 'K.', '🙂'])(
+  '%s has no hint, which would be all of it',
+  answer => {
+    expect(getHintLetter(answer)).toBeUndefined();
+  },
+);

@@ -1,4 +1,86 @@
 import type { practice as english } from '../en/practice';
 import type { Translation } from '../translation';
 
-export const practice: Translation<typeof english> = {};
+export const practice: Translation<typeof english> = {
+  empty: {
+    title: '还没有待复习的内容',
+    message: '添加你想记住的人，然后在这里练习。',
+    addPeople: '添加人物',
+    createPack: '创建卡包',
+  },
+  home: {
+    start: '开始练习',
+    duration_other: '约 {{count}} 分钟',
+    batchSize: '每轮 {{size}} 个',
+    nothingDue: '暂无待复习',
+    caughtUp: '已全部完成；下次复习：{{time}}',
+  },
+  boxes: {
+    title: '记忆盒',
+    bar: '第 {{box}} 盒，{{level}}：{{amount}}',
+    openHint: '查看这一盒里的人物',
+    slipping: '易忘 {{count}}',
+    learning: '学习中 {{count}}',
+    solid: '牢记 {{count}}',
+  },
+  groups: {
+    people: '按分组练习',
+    packs: '练习卡包',
+    everyone: '所有人',
+    caughtUp: '已完成',
+    showAll: { people: '查看全部分组', packs: '查看全部卡包' },
+    practise: '练习{{title}}',
+  },
+  week: {
+    title: '最近一周',
+    none: '练习过的日子会显示在这里。',
+    dayCount_other: '练习了 {{count}} 天',
+    answerCount_other: '作答 {{count}} 次',
+  },
+  upcoming: {
+    title: '未来几天',
+    none: '未来 7 天没有新到期的内容。',
+    total: '未来 7 天有 {{total}} 个要复习',
+  },
+  session: {
+    progress: '第 {{position}} 张，共 {{total}} 张',
+    undo: '撤销上一次作答',
+    reveal: '显示答案',
+    hint: '提示',
+    startsWith: '以“{{letter}}”开头',
+    personQuestion: '这是谁？',
+    itemQuestion: '答案是什么？',
+    added: '{{date}}添加',
+    imageMissing: '图片已丢失',
+    early: '提前练习：只有“忘了”会改变复习安排。',
+    minutes: '{{count}} 分钟',
+    days_other: '{{count}} 天',
+    dueAgain: '{{interval}}后再复习',
+    saved_other: '已保存 {{count}} 次作答',
+    emptyTitle: '没有可练习的内容',
+    emptyMessage: '这个分组里还没有卡片。',
+  },
+  ratings: {
+    forgot: '忘了',
+    hard: '有点难',
+    good: '记得',
+  },
+  meet: {
+    offer: '先认识一下',
+    note: '把名字念出来。这一轮不计成绩。',
+    previous: '上一位',
+    next: '下一位',
+    finish: '开始练习',
+  },
+  summary: {
+    title: '本轮完成',
+    recalled: '{{total}} 个里你想起了 {{recalled}} 个。',
+    noneRecalled: '它们很快会再出现，多见几次就记住了。',
+    promoted: '{{count}} 个升了一盒',
+    newlySolid: '{{count}} 个已牢记',
+    faces: '需要多练的面孔',
+    items: '需要多练的卡片',
+    remaining: '还有 {{count}} 个待复习',
+    continue: '继续练习 {{size}} 个',
+  },
+};

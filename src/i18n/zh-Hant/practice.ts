@@ -1,4 +1,86 @@
 import type { practice as english } from '../en/practice';
 import type { Translation } from '../translation';
 
-export const practice: Translation<typeof english> = {};
+export const practice: Translation<typeof english> = {
+  empty: {
+    title: '還沒有待複習的內容',
+    message: '新增你想記住的人，再到這裡練習。',
+    addPeople: '新增人物',
+    createPack: '建立卡包',
+  },
+  home: {
+    start: '開始練習',
+    duration_other: '約 {{count}} 分鐘',
+    batchSize: '每回 {{size}} 個',
+    nothingDue: '目前沒有待複習',
+    caughtUp: '已全部完成；下次複習：{{time}}',
+  },
+  boxes: {
+    title: '記憶盒',
+    bar: '第 {{box}} 盒，{{level}}：{{amount}}',
+    openHint: '查看這一盒裡的人物',
+    slipping: '易忘 {{count}}',
+    learning: '學習中 {{count}}',
+    solid: '熟記 {{count}}',
+  },
+  groups: {
+    people: '依群組練習',
+    packs: '練習卡包',
+    everyone: '所有人',
+    caughtUp: '已完成',
+    showAll: { people: '顯示所有群組', packs: '顯示所有卡包' },
+    practise: '練習{{title}}',
+  },
+  week: {
+    title: '最近一週',
+    none: '練習過的日子會顯示在這裡。',
+    dayCount_other: '練習了 {{count}} 天',
+    answerCount_other: '作答 {{count}} 次',
+  },
+  upcoming: {
+    title: '未來幾天',
+    none: '未來 7 天沒有新到期的內容。',
+    total: '未來 7 天有 {{total}} 個要複習',
+  },
+  session: {
+    progress: '第 {{position}} 張，共 {{total}} 張',
+    undo: '復原上一次作答',
+    reveal: '顯示答案',
+    hint: '提示',
+    startsWith: '開頭是「{{letter}}」',
+    personQuestion: '這是誰？',
+    itemQuestion: '答案是什麼？',
+    added: '{{date}}新增',
+    imageMissing: '找不到這張圖片',
+    early: '提前練習：只有「忘了」會改變複習安排。',
+    minutes: '{{count}} 分鐘',
+    days_other: '{{count}} 天',
+    dueAgain: '{{interval}}後再複習',
+    saved_other: '已儲存 {{count}} 次作答',
+    emptyTitle: '沒有可練習的內容',
+    emptyMessage: '這個群組裡還沒有卡片。',
+  },
+  ratings: {
+    forgot: '忘了',
+    hard: '有點難',
+    good: '記得',
+  },
+  meet: {
+    offer: '先認識一下',
+    note: '把名字唸出來。這一輪不計分。',
+    previous: '上一位',
+    next: '下一位',
+    finish: '開始練習',
+  },
+  summary: {
+    title: '這回練習完成',
+    recalled: '{{total}} 個當中你想起了 {{recalled}} 個。',
+    noneRecalled: '它們很快會再出現，多看幾次就記住了。',
+    promoted: '{{count}} 個升了一盒',
+    newlySolid: '{{count}} 個已熟記',
+    faces: '需要多練的面孔',
+    items: '需要多練的卡片',
+    remaining: '還有 {{count}} 個待複習',
+    continue: '繼續練習 {{size}} 個',
+  },
+};

@@ -1,0 +1,102 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Flashcard } from '../../components/practice/session/Flashcard';
+import { RatingButtons } from '../../components/practice/session/RatingButtons';
+import { StepFooter } from '../../components/practice/session/StepFooter';
+import { Button, Chip, Screen } from '../../components/ui';
+import { useServices } from '../../context/AppContextProvider';
+import type { Rating } from '../../domain/records';
+import type { SessionMode } from '../../domain/scheduling';
+import { getHintLetter } from '../../domain/scheduling/hint';
+import { useAppState } from '../../hooks/useAppState';
+import {
+  selectAnswerText,
+  selectIsUnpractisedPerson,
+} from '../../store/selectors/session';
+
+interface Props {
+  header: ReactNode;
+  itemId: string;
+  nextItemId?: string;
+  mode: SessionMode;
+  onRate(rating: Rating): void;
+  /** Offered on the card of a person who has never been practised. */
+  onMeet?(): void;
+}
+
+/** One card, from its front to its rating. Give it a new `key` for each card. */
+export function CardStep({
+  header,
+  itemId,
+  nextItemId,
+  mode,
+  onRate,
+  onMeet,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const [isHintShown, setIsHintShown] = useState(false);
+  const answerText = useAppState(state => selectAnswerText(state, itemId));
+  const box = useAppState(state => state.cardStates.get(itemId)?.box ?? 1);
+  const isUnpractised = useAppState(state =>
+    selectIsUnpractisedPerson(state, itemId),
+  );
+  const letter = getHintLetter(answerText);
+  const hint = letter && t('practice.session.startsWith', { letter });
+
+  function revealAnswer() {
+    setIsRevealed(true);
+    haptics.playEffect('selection');
+    AccessibilityInfo.announceForAccessibility(answerText);
+  }
+
+  function showHint(text: string) {
+    setIsHintShown(true);
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <StepFooter
+          key={String(isRevealed)}
+          note={mode === 'early' ? t('practice.session.early') : undefined}
+        >
+          {isRevealed ? (
+            <RatingButtons box={box} mode={mode} onRate={onRate} />
+          ) : (
+            <Button
+              label={t('practice.session.reveal')}
+              onPress={revealAnswer}
+            />
+          )}
+        </StepFooter>
+      }
+    >
+      <Flashcard
+        itemId={itemId}
+        nextItemId={nextItemId}
+        isRevealed={isRevealed}
+      >
+        {hint && (
+          <Chip
+            icon="bulb-outline"
+            text={isHintShown ? hint : t('practice.session.hint')}
+            isSelected={isHintShown}
+            onPress={() => showHint(hint)}
+          />
+        )}
+        {onMeet && isUnpractised && (
+          <Chip
+            icon="eye-outline"
+            text={t('practice.meet.offer')}
+            onPress={onMeet}
+          />
+        )}
+      </Flashcard>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import { screen } from '@testing-library/react-native';
+import {
+  answerCard,
+  pressInSession,
+  renderSession,
+  seedDuePeople,
+  seedPack,
+} from '../../../test/practice';
+
+async function finishSession(names, ratingLabels) {
+  await renderSession(context => seedDuePeople(context, names));
+  for (const ratingLabel of ratingLabels) {
+    await answerCard(ratingLabel);
+  }
+}
+
+test('a re-queued card counts by its first rating', async () => {
+  await finishSession(['Ana', 'Bo'], ['Forgot', 'Got it', 'Got it']);
+  expect(screen.getByText('You remembered 1 of 2.')).toBeVisible();
+});
+
+test('the faces to work on are those not rated Got it', async () => {
+  await finishSession(['Ana', 'Bo'], ['Hard', 'Got it']);
+  expect(screen.getByLabelText('Ana')).toBeVisible();
+  expect(screen.queryByLabelText('Bo')).toBeNull();
+});
+
+test('a difficult pack item is listed with its answer', async () => {
+  await renderSession(context =>
+    seedPack(context, 'Capitals', [{ prompt: 'Peru', answer: 'Lima' }]),
+  );
+  await answerCard('Hard');
+  expect(screen.getByText('Cards to work on')).toBeVisible();
+  expect(screen.getByText('Lima')).toBeVisible();
+});
+
+test('with 23 due, the summary continues with the last 3', async () => {
+  const names = Array.from({ length: 23 }, (_, index) => `Student ${index}`);
+  await finishSession(names, Array(20).fill('Got it'));
+  await pressInSession('Continue with the next 3');
+  expect(screen.getByLabelText('Card 1 of 3')).toBeVisible();
+});
