@@ -18,6 +18,14 @@ const SERVED_PACKAGES = [
 ];
 const servePackageFile = serveStatic(path.join(repositoryRoot, 'node_modules'));
 
+/** tesseract.js reads all languages from one directory, but each has its own package. */
+function resolveLanguagePath(pathname) {
+  return pathname.replace(
+    /@tesseract\.js-data\/(\w+)\.traineddata\.gz$/,
+    '@tesseract.js-data/$1/4.0.0_best_int/$1.traineddata.gz',
+  );
+}
+
 config.watchFolders = [repositoryRoot];
 config.server.enhanceMiddleware = middleware => (request, response, next) => {
   const { pathname } = new URL(request.url, 'http://localhost');
@@ -26,7 +34,7 @@ config.server.enhanceMiddleware = middleware => (request, response, next) => {
   ) {
     return middleware(request, response, next);
   }
-  request.url = pathname.slice('/packages'.length);
+  request.url = resolveLanguagePath(pathname).slice('/packages'.length);
   return servePackageFile(request, response, next);
 };
 

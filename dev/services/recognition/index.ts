@@ -1,0 +1,2 @@
+export { faceFinder } from './faceFinder';
+export { textReader } from './textReader';
