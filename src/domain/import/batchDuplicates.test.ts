@@ -1,0 +1,35 @@
+import { findBatchDuplicates } from './batchDuplicates';
+
+function listDuplicates(...entries) {
+  return [
+    ...findBatchDuplicates(
+      entries.map((entry, index) => ({
+        id: index + 1,
+        duplicateKey: 'ana',
+        hasSavedNamesake: false,
+        ...entry,
+      })),
+    ),
+  ];
+}
+
+test('every repeat after the first is marked', () => {
+  expect(listDuplicates({}, { duplicateKey: 'bo' }, {}, {})).toEqual([
+    [3, 'repeated'],
+    [4, 'repeated'],
+  ]);
+});
+
+test('the repeat with a photo stays unmarked', () => {
+  expect(listDuplicates({}, { photo: {} })).toEqual([[1, 'repeated']]);
+});
+
+test('a namesake of a saved person is marked', () => {
+  expect(listDuplicates({ hasSavedNamesake: true })).toEqual([[1, 'saved']]);
+});
+
+test('entries without a name are not duplicates', () => {
+  expect(listDuplicates({ duplicateKey: '' }, { duplicateKey: '' })).toEqual(
+    [],
+  );
+});

@@ -1,0 +1,1 @@
+export const MAX_IMPORT_IMAGE_COUNT = 50;
