@@ -2,7 +2,7 @@ import { limitSize } from '../../src/domain/geometry';
 
 /**
  * A fake image is `{ width, height, faces?, lines?, isUnreadable? }`. A crop
- * also has `area`, the rectangle that it was cut from.
+ * also has `area`, the rectangle that it was cut from, and that `source` image.
  */
 export function createFakePhotoPicker(temporaryFiles) {
   const pendingResults = [];

@@ -5,9 +5,10 @@ import { createStyles } from '../../hooks/createStyles';
 import { useImageWorkspace } from '../../hooks/useImageWorkspace';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { avatarSizes, radii, spacing } from '../../theme/tokens';
+import type { EditedPhoto } from '../../usecases/images/editedPhoto';
 import type { PhotoChange } from '../../usecases/storage/photoChange';
 import { Icon, Photo, Text, Touchable } from '../ui';
-import { usePhotoEditor, type EditedPhoto } from './usePhotoEditor';
+import { usePhotoEditor } from './usePhotoEditor';
 
 interface Props {
   /** The photo that the record has now. */

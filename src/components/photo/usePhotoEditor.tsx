@@ -2,23 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useShowToast } from '../../context/ToastProvider';
-import type { Rectangle } from '../../domain/geometry';
 import { usePhotoErrors } from '../../hooks/usePhotoErrors';
-import type { LocalImage, PickResult } from '../../services/images';
+import type { PickResult } from '../../services/images';
+import type {
+  CropSource,
+  EditedPhoto,
+} from '../../usecases/images/editedPhoto';
 import type { ImageWorkspace } from '../../usecases/images/ImageWorkspace';
 import { ActionSheet, type SheetAction } from '../ui';
 import { CropModal } from './CropModal';
-
-/** Where a photo was cut from, so that its crop can be adjusted later. */
-export interface CropSource {
-  image: LocalImage;
-  square?: Rectangle;
-}
-
-export interface EditedPhoto {
-  uri: string;
-  source?: CropSource;
-}
 
 export interface PhotoEditRequest {
   photo?: EditedPhoto;
@@ -28,7 +20,7 @@ export interface PhotoEditRequest {
   extraActions?: SheetAction[];
 }
 
-interface PhotoEditor {
+export interface PhotoEditor {
   /** Offers to take, choose, re-crop or remove a photo. */
   openPhotoMenu(request: PhotoEditRequest): void;
   openCrop(source: CropSource, onChange: (photo: EditedPhoto) => void): void;

@@ -1,3 +1,7 @@
 import type { StackScreens } from '../../navigation/routes';
+import { PhotoImportScreen, ScreenshotImportScreen } from './ImageImport';
 
-export const importScreens: StackScreens = {};
+export const importScreens: StackScreens = {
+  PhotoImport: PhotoImportScreen,
+  ScreenshotImport: ScreenshotImportScreen,
+};

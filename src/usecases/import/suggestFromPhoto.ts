@@ -1,0 +1,12 @@
+import { getFaceCrop, PHOTO_CROP_SCALE } from '../../domain/import/faceCrop';
+import { sortInReadingOrder } from '../../domain/import/readingOrder';
+import type { SuggestPeople } from './suggestions';
+
+export const suggestFromPhoto: SuggestPeople = async ({ services }, image) => {
+  const faces = await services.faceFinder.findFaces(image).catch(() => []);
+  return sortInReadingOrder(faces).map(face => ({
+    name: '',
+    face,
+    square: getFaceCrop(face, PHOTO_CROP_SCALE, faces, image),
+  }));
+};
