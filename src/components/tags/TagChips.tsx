@@ -37,9 +37,10 @@ export function TagChips({ tags, onChange }: Props): ReactElement {
       <TagSheet
         isVisible={isSheetVisible}
         excludedTags={tags}
-        onAdd={addedTags =>
-          onChange(normalizeTags([...tags, ...addedTags], knownTags))
-        }
+        onAdd={addedTags => {
+          onChange(normalizeTags([...tags, ...addedTags], knownTags));
+          setIsSheetVisible(false);
+        }}
         onClose={() => setIsSheetVisible(false)}
       />
     </>

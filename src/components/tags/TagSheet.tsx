@@ -13,6 +13,7 @@ interface Props {
   isVisible: boolean;
   /** Tags that are not suggested. */
   excludedTags?: readonly string[];
+  /** The sheet stays open, so the typed text survives a failed save. */
   onAdd(tags: string[]): void;
   onClose(): void;
 }
@@ -35,15 +36,18 @@ export function TagSheet({
     )
     .slice(0, MAX_SUGGESTION_COUNT);
 
+  function resetField() {
+    setText('');
+    setError(undefined);
+  }
+
   function addTags(tags: string[]) {
     const [issue] = tags.flatMap(
       tag => tagSchema.safeParse(tag).error?.issues ?? [],
     );
     setError(issue && translateTextIssue(issue.message));
     if (!issue && tags.length > 0) {
-      setText('');
       onAdd(tags);
-      onClose();
     }
   }
 
@@ -52,6 +56,7 @@ export function TagSheet({
       title={t('common.tags.addLabel')}
       isVisible={isVisible}
       onClose={onClose}
+      onHidden={resetField}
     >
       <TextField
         label={t('common.tags.new')}

@@ -58,14 +58,23 @@ export function sortPeople(
     return previous;
   }
   const additions: Person[] = [];
-  table.forEach(person => {
-    if (previous.table.get(person.id) !== person) {
+  const replaced = new Set<Person>();
+  table.forEach((person, id) => {
+    const previousPerson = previous.table.get(id);
+    if (previousPerson !== person) {
       additions.push(person);
+      if (previousPerson) {
+        replaced.add(previousPerson);
+      }
     }
   });
-  const hasRemovals = table.size - additions.length < previous.list.length;
-  const retained = hasRemovals
-    ? previous.list.filter(person => table.get(person.id) === person)
-    : previous.list;
+  // Each filter is a pass over everyone, so it runs only if it removes someone.
+  let retained = previous.list;
+  if (replaced.size > 0) {
+    retained = retained.filter(person => !replaced.has(person));
+  }
+  if (retained.length + additions.length > table.size) {
+    retained = retained.filter(person => table.has(person.id));
+  }
   return { table, list: mergePeople(retained, additions.sort(comparePeople)) };
 }

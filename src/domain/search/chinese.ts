@@ -14,7 +14,7 @@ type SurnameMode = 'head' | 'all' | 'off';
 let convertScript: ((text: string) => string) | undefined;
 
 // Both dictionaries load on first use, so launch and Latin text load neither.
-export function loadScriptConverter(): (text: string) => string {
+function loadScriptConverter(): (text: string) => string {
   if (!convertScript) {
     const { Converter }: typeof OpenCC = require('opencc-js/t2cn');
     // "hk" covers Hong Kong variants such as 衞 as well as standard characters.
@@ -23,7 +23,7 @@ export function loadScriptConverter(): (text: string) => string {
   return convertScript;
 }
 
-export function loadPinyinLibrary(): typeof PinyinPro {
+function loadPinyinLibrary(): typeof PinyinPro {
   return require('pinyin-pro');
 }
 
@@ -74,4 +74,9 @@ export function getNamePinyin(name: string): string {
   const hanText = name.match(HAN_NAMES)?.join(',') ?? '';
   const reading = replaceHanWithPinyin(simplifyForReading(hanText), 'head');
   return (reading.match(/[a-zü]+/g) ?? []).join(' ');
+}
+
+/** Converts one name, which loads and indexes both dictionaries. */
+export function preloadDictionaries(): void {
+  getNamePinyin('王芳');
 }

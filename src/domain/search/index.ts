@@ -1,8 +1,4 @@
-export {
-  getNamePinyin,
-  loadPinyinLibrary,
-  loadScriptConverter,
-} from './chinese';
+export { getNamePinyin, preloadDictionaries } from './chinese';
 export * from './query';
 export * from './searchKey';
 export * from './words';

@@ -6,19 +6,26 @@ function getTerm(word: string): string {
   return isUnspacedWord(word) ? word : ` ${word}`;
 }
 
-/** Checks `terms` by index, since an iterator costs an allocation per key on Hermes. */
-function containsTerms(
+/**
+ * Returns "names" if the names contain every term, "details" if the note or tags
+ * supply the rest, and undefined otherwise. It runs once per person per keystroke,
+ * so it loops by index: an iterator costs an allocation on Hermes.
+ */
+function locateTerms(
   terms: readonly string[],
-  names: string,
-  details: string,
-): boolean {
+  key: SearchKey,
+): 'names' | 'details' | undefined {
+  let field: 'names' | 'details' = 'names';
   for (let index = 0; index < terms.length; index += 1) {
     const term = terms[index] as string;
-    if (!names.includes(term) && !details.includes(term)) {
-      return false;
+    if (!key.names.includes(term)) {
+      if (!key.details.includes(term)) {
+        return undefined;
+      }
+      field = 'details';
     }
   }
-  return true;
+  return field;
 }
 
 /**
@@ -32,7 +39,7 @@ export function createQueryMatcher(query: string): (key: SearchKey) => boolean {
     const isBlank = query.trim() === '';
     return () => isBlank;
   }
-  return key => containsTerms(terms, key.names, key.details);
+  return key => locateTerms(terms, key) !== undefined;
 }
 
 /**
@@ -55,19 +62,14 @@ export function rankMatches<Item extends { searchKey: SearchKey }>(
   const detailMatches: Item[] = [];
   for (let index = 0; index < items.length; index += 1) {
     const item = items[index] as Item;
-    const { names, details, sortKey } = item.searchKey;
-    if (!containsTerms(terms, names, details)) {
-      continue;
-    }
-    if (!containsTerms(terms, names, '')) {
+    const key = item.searchKey;
+    const field = locateTerms(terms, key);
+    if (field === 'details') {
       detailMatches.push(item);
-    } else if (
-      sortKey.startsWith(firstWord) ||
-      names.startsWith(firstWord, 1)
-    ) {
-      prefixMatches.push(item);
-    } else {
-      nameMatches.push(item);
+    } else if (field === 'names') {
+      const isPrefix =
+        key.sortKey.startsWith(firstWord) || key.names.startsWith(firstWord, 1);
+      (isPrefix ? prefixMatches : nameMatches).push(item);
     }
   }
   return prefixMatches.concat(nameMatches, detailMatches);

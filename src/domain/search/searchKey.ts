@@ -81,6 +81,13 @@ export function getWholeNames({ names }: SearchKey): {
   name: string;
   altName: string;
 } {
-  const tokens = names.split(' ', 3);
-  return { name: tokens[1] ?? '', altName: tokens[2] ?? '' };
+  const nameEnd = names.indexOf(' ', 1);
+  const altNameEnd = names.indexOf(' ', nameEnd + 1);
+  return {
+    name: names.slice(1, nameEnd),
+    altName: names.slice(
+      nameEnd + 1,
+      altNameEnd === -1 ? undefined : altNameEnd,
+    ),
+  };
 }

@@ -24,16 +24,11 @@ const IGNORED_CHARACTERS =
 const NON_ASCII_CHARACTER = /[^ -~]/;
 const APOSTROPHES = /['`‘’ʻʼ]/g;
 
-/** Thai, Lao, Myanmar, Khmer, Hangul, kana, Han, and emoji or other symbols. */
-const UNSPACED_RANGES =
-  '\\u0e00-\\u0eff\\u1000-\\u109f\\u1100-\\u11ff\\u1780-\\u17ff\\u2600-\\u27bf' +
-  '\\u3005-\\u3007\\u3040-\\u30fa\\u30fc-\\u30ff\\u3400-\\u9fff\\uf900-\\ufaff' +
-  '\\u{1f000}-\\u{3ffff}';
-const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED_RANGES}]`, 'u');
-const WORDS = new RegExp(
-  `[${UNSPACED_RANGES}]+|\\d+|(?:(?![${UNSPACED_RANGES}\\d])[\\p{L}\\p{M}\\p{N}])+`,
-  'gu',
-);
+/** Thai and Lao, Myanmar, Hangul, Khmer, symbols, kana, Han and emoji. */
+const UNSPACED_WORDS =
+  /[\u0e00-\u0eff\u1000-\u109f\u1100-\u11ff\u1780-\u17ff\u2600-\u27bf\u3005-\u3007\u3040-\u30ff\u3400-\u9fff\uf900-\ufaff\u{1f000}-\u{3ffff}]+/gu;
+const NUMBERS = /\d+/g;
+const WORDS = /[\p{L}\p{M}\p{N}\p{So}]+/gu;
 
 /** Removes differences of case, accent, width and Chinese script. */
 export function foldText(text: string): string {
@@ -51,12 +46,16 @@ export function foldText(text: string): string {
 
 /** True if `word` is in a script that has no spaces between words. */
 export function isUnspacedWord(word: string): boolean {
-  return UNSPACED_CHARACTER.test(word);
+  return word.search(UNSPACED_WORDS) === 0;
 }
 
 /** Splits folded `text` at punctuation and changes of script. "O'Brien" is one word. */
 export function splitWords(text: string): string[] {
-  return foldText(text).replace(APOSTROPHES, '').match(WORDS) ?? [];
+  const spacedText = foldText(text)
+    .replace(APOSTROPHES, '')
+    .replace(UNSPACED_WORDS, ' $& ')
+    .replace(NUMBERS, ' $& ');
+  return spacedText.match(WORDS) ?? [];
 }
 
 /** Like `splitWords`, but "O'Brien" and "Xi'an" are two words each. */

@@ -3,8 +3,9 @@ export const personForm = {
   editTitle: 'Edit person',
   name: 'Name',
   altName: 'Alternate name',
-  altNamePlaceholder: 'Nickname, or the name in another script',
+  altNamePlaceholder: 'Nickname or other name',
   pinyin: 'Pinyin',
+  pinyinPlaceholder: 'Filled in for Chinese names',
   note: 'Note',
   notePlaceholder: 'What will help you remember?',
   showNote: 'Show note in practice',
@@ -12,4 +13,5 @@ export const personForm = {
   duplicate: 'Already saved',
   duplicateMessage:
     'Someone with this name is already saved. Saving adds another person.',
+  duplicateEditMessage: 'Someone else has this name too.',
 } as const;

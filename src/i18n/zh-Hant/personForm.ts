@@ -8,10 +8,12 @@ export const personForm: Translation<typeof english> = {
   altName: '別名',
   altNamePlaceholder: '綽號或其他語言的名字',
   pinyin: '拼音',
+  pinyinPlaceholder: '中文姓名會自動填入',
   note: '備註',
   notePlaceholder: '什麼能幫你記住對方？',
   showNote: '練習時顯示備註',
   saved: '已儲存 {{name}}',
   duplicate: '已儲存過',
   duplicateMessage: '已經有同名的人。儲存後會再新增一位。',
+  duplicateEditMessage: '還有另一位同名的人。',
 };

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { EventChip } from '../../components/events/EventChip';
+import { NameFields } from '../../components/people/NameFields';
 import { PhotoField } from '../../components/photo/PhotoField';
 import { TagChips } from '../../components/tags/TagChips';
 import {
@@ -42,12 +43,13 @@ export function PersonFormScreen({
     personId ? state.people.get(personId) : undefined,
   );
   const [photoChange, setPhotoChange] = useState<PhotoChange>();
-  const { control, formState, handleSubmit, setFocus } = useForm<PersonFields>({
+  const form = useForm<PersonFields>({
     resolver: zodResolver(personFieldsSchema),
     defaultValues: person
       ? getPersonFields(person)
       : { ...EMPTY_PERSON_FIELDS, name, eventId },
   });
+  const { control, formState, handleSubmit } = form;
   const { discardDialog, allowLeaving } = useLeaveGuard(
     formState.isDirty || photoChange !== undefined,
   );
@@ -88,37 +90,7 @@ export function PersonFormScreen({
         change={photoChange}
         onChange={setPhotoChange}
       />
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('personForm.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('altName')}
-      />
-      <FormTextField
-        control={control}
-        name="altName"
-        label={t('personForm.altName')}
-        placeholder={t('personForm.altNamePlaceholder')}
-        autoCapitalize="words"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('pinyin')}
-      />
-      <FormTextField
-        control={control}
-        name="pinyin"
-        label={t('personForm.pinyin')}
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('note')}
-      />
+      <NameFields form={form} personId={personId} />
       <FormTextField
         control={control}
         name="note"
