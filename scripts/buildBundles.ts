@@ -15,12 +15,6 @@ const HERMESC_PATH = getPackagePath(
   `hermes-compiler/hermesc/${process.platform === 'darwin' ? 'osx' : 'linux64'}-bin/hermesc`,
 );
 
-/** Gradle moves the debug information into a source map; Xcode keeps it. */
-const HERMESC_FLAGS: Record<PlatformName, string[]> = {
-  android: ['-O', '-output-source-map'],
-  ios: ['-O'],
-};
-
 /** Returns the paths of the modules in the bundle. */
 function buildJavaScript(platform: PlatformName, bundlePath: string): string[] {
   const sourceMapPath = `${bundlePath}.map`;
@@ -38,12 +32,13 @@ function buildJavaScript(platform: PlatformName, bundlePath: string): string[] {
 }
 
 /** Returns the size of the bytecode in bytes. */
-function compileBytecode(platform: PlatformName, bundlePath: string): number {
+function compileBytecode(bundlePath: string): number {
   const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
   execFileSync(HERMESC_PATH, [
     '-w',
     '-emit-binary',
-    ...HERMESC_FLAGS[platform],
+    '-O',
+    '-output-source-map',
     `-out=${bytecodePath}`,
     bundlePath,
   ]);
@@ -57,7 +52,7 @@ for (const platform of PLATFORMS) {
   fs.mkdirSync(outputDirectory, { recursive: true });
 
   const sources = buildJavaScript(platform, bundlePath);
-  const byteCount = compileBytecode(platform, bundlePath);
+  const byteCount = compileBytecode(bundlePath);
   console.log(
     `${platform}: ${sources.length} modules, ${(byteCount / 1e6).toFixed(2)} MB of bytecode`,
   );
