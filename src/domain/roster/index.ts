@@ -4,30 +4,42 @@ import {
   sortInReadingOrder,
 } from './buildRows';
 import { readPhotoLayouts } from './layout/photoLayout';
-import { scoreEntries } from './layout/scoring';
+import { readRemainingEntries } from './layout/remainingEntries';
+import { selectBestReading } from './layout/scoring';
 import { readTextLayout } from './layout/textLayout';
 import { prepareFaces, prepareLines } from './prepareInput';
-import { sortByScore } from './statistics';
-import type { RosterInput, RosterRow } from './types';
+import type { Entry, Face, RosterInput, RosterRow } from './types';
 
 export type { RosterInput, RosterRow } from './types';
 
-/** Pairs the faces and names of a list screenshot, in reading order. */
+function getUnnamedFaces(faces: Face[], entries: Entry[]): Face[] {
+  const namedFaces = new Set(entries.map(entry => entry.face));
+  return faces.filter(face => !namedFaces.has(face));
+}
+
+/**
+ * Pairs the faces and names of a list screenshot and returns the rows in
+ * reading order. Every face inside the image is in exactly one row.
+ */
 export function suggestRosterRows(input: RosterInput): RosterRow[] {
   const faces = prepareFaces(input);
   const lines = prepareLines(input);
-  const candidates = lines.filter(line => line.nameScore > 0.1);
-  const readings = [
-    ...readPhotoLayouts(faces, candidates),
+  const mainEntries = selectBestReading([
+    ...readPhotoLayouts(faces, lines),
     readTextLayout(lines),
-  ];
-  const [entries = []] = sortByScore(readings, scoreEntries);
-  const namedFaces = new Set(entries.map(entry => entry.face));
+  ]);
+  const otherEntries = readRemainingEntries(
+    getUnnamedFaces(faces, mainEntries),
+    lines,
+    mainEntries,
+  );
+  const unnamedFaces = getUnnamedFaces(faces, [
+    ...mainEntries,
+    ...otherEntries,
+  ]);
   return sortInReadingOrder([
-    ...buildNamedRows(entries, lines),
-    ...buildUnnamedRows(
-      faces.filter(face => !namedFaces.has(face)),
-      entries,
-    ),
+    ...buildNamedRows(mainEntries, lines),
+    ...buildNamedRows(otherEntries, lines),
+    ...buildUnnamedRows(unnamedFaces, mainEntries),
   ]);
 }

@@ -1,16 +1,22 @@
 import type { Rectangle, Size, TextLine } from '../geometry';
 import { MAX_NOTE_LENGTH } from '../limits';
 import { collapseWhitespace } from '../text';
+import { resolveAvatarText } from './layout/avatarText';
 import { linkBlocks } from './layout/blocks';
-import { compareByPosition, createRegion } from './layout/regions';
+import { compareByPosition, createRegion, findNearY } from './layout/regions';
 import { estimateFontMetrics } from './text/fontMetrics';
 import { parseName } from './text/parseName';
-import { scoreName } from './text/scoreName';
-import type { Face, Line, RosterInput } from './types';
+import { isCommonName, scoreName } from './text/scoreName';
 
-/** Icons and avatars are read as stray symbols, single letters or initials. */
-const MEANINGFUL_TEXT =
-  /[a-z\d]{2}|[A-Z][a-z]|[A-Z]{3}|[\u00c0-\u1fff\u3040-\ud7af]/;
+import type { Face, Line, ParsedName, RosterInput } from './types';
+
+/** Icons are read as stray symbols or single letters. */
+const MEANINGFUL_TEXT = /[a-z\d]{2}|[A-Z][A-Za-z]|[\u00c0-\u1fff\u3040-\ud7af]/;
+
+/** "Mark as read" starts with a given name too. */
+const MIN_CONFIRMED_SCORE = 0.3;
+
+const STATUS_BAR_TEXT = /^(\d{1,3} ?%|[45]G\+?|LTE)$/;
 
 function isVisible({ x, y, width, height }: Rectangle, image: Size): boolean {
   return (
@@ -35,50 +41,72 @@ export function prepareFaces(input: RosterInput): Face[] {
     .sort(compareByPosition);
 }
 
-function createLine(line: TextLine, repeatCount: number): Line {
-  const { left, right, top, bottom, centerX, centerY } = createRegion(line.box);
-  const { fontSize, baseline } = estimateFontMetrics(line);
-  const { name, detail, hasListMarker } = parseName(line.text);
-  // Object spread is several times slower than this literal on Hermes.
+interface TextAnalysis extends ParsedName {
+  text: string;
+  nameScore: number;
+  isConfirmed: boolean;
+  repeatCount: number;
+}
+
+/** Analyses each distinct text once, since subtitles and buttons repeat. */
+function analyseTexts(lines: readonly TextLine[]): Map<string, TextAnalysis> {
+  const analyses = new Map<string, TextAnalysis>();
+  for (const line of lines) {
+    const repeated = analyses.get(line.text);
+    if (repeated) {
+      repeated.repeatCount++;
+      continue;
+    }
+    const text = collapseWhitespace(line.text.slice(0, MAX_NOTE_LENGTH));
+    const { name, detail, hasListMarker } = parseName(text);
+    const nameScore = scoreName(name);
+    const isConfirmed = nameScore >= MIN_CONFIRMED_SCORE && isCommonName(name);
+    analyses.set(line.text, {
+      text,
+      name,
+      detail,
+      hasListMarker,
+      nameScore,
+      isConfirmed,
+      repeatCount: 1,
+    });
+  }
+  return analyses;
+}
+
+function createLine(box: Rectangle, analysis: TextAnalysis): Line {
   return {
-    left,
-    right,
-    top,
-    bottom,
-    centerX,
-    centerY,
-    fontSize,
-    baseline,
-    name,
-    detail,
-    hasListMarker,
-    text: line.text,
-    nameScore: scoreName(name),
-    repeatCount,
+    ...createRegion(box),
+    ...analysis,
+    ...estimateFontMetrics({ text: analysis.text, box }),
     blockIndex: 0,
     previousInBlock: null,
     nextInBlock: null,
   };
 }
 
+/** Drops the top row if it shows a battery level or a network type, since a carrier resembles a name. */
+function dropStatusBar(lines: Line[]): Line[] {
+  const [first] = lines;
+  if (!first) {
+    return lines;
+  }
+  const topRow = findNearY(lines, first.centerY, first.fontSize);
+  const isStatusBar = topRow.some(line => STATUS_BAR_TEXT.test(line.text));
+  return isStatusBar ? lines.slice(topRow.length) : lines;
+}
+
 /** Returns the usable lines, measured, scored and ordered by `centerY`. */
 export function prepareLines(input: RosterInput): Line[] {
-  const textLines = input.lines
-    .filter(
-      ({ text, box }) => isVisible(box, input) && MEANINGFUL_TEXT.test(text),
-    )
-    .map(({ text, box }) => ({
-      text: collapseWhitespace(text.slice(0, MAX_NOTE_LENGTH)),
-      box,
-    }))
-    .filter(({ text }) => text !== '');
-  const repeatCounts = new Map<string, number>();
-  for (const { text } of textLines) {
-    repeatCounts.set(text, (repeatCounts.get(text) ?? 0) + 1);
-  }
-  const lines = textLines
-    .map(line => createLine(line, repeatCounts.get(line.text) ?? 1))
+  const textLines = input.lines.filter(
+    ({ text, box }) => isVisible(box, input) && MEANINGFUL_TEXT.test(text),
+  );
+  const analyses = analyseTexts(textLines);
+  const sortedLines = textLines
+    .map(({ text, box }) => createLine(box, analyses.get(text)!))
+    .filter(line => line.text !== '')
     .sort(compareByPosition);
+  const lines = resolveAvatarText(dropStatusBar(sortedLines));
   linkBlocks(lines);
   return lines;
 }

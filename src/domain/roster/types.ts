@@ -43,6 +43,8 @@ export interface Line extends Region, ParsedName {
   baseline: number;
   /** From 0 (not a name) to 1 (the typical form of a name). */
   nameScore: number;
+  /** Whether a common given name or the initials on an avatar confirm the name. */
+  isConfirmed: boolean;
   /** The number of lines in the screenshot with this text. */
   repeatCount: number;
   /** The index in its block of closely stacked lines; 0 is the top line. */
@@ -60,4 +62,6 @@ export interface Pair {
 export interface Entry {
   face: Face | null;
   line: Line;
+  /** From 0 to 1: how closely the face and the line follow the layout. */
+  fit?: number;
 }

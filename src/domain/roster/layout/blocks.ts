@@ -1,20 +1,26 @@
 import { getQuantile } from '../statistics';
 import type { Line } from '../types';
 import { findNearY, isSameColumn } from './regions';
+import { SAME_FONT_RATIO } from './style';
 
 /** The baseline distance of stacked lines, in em of the larger line. */
 const MIN_LINE_SPACING = 0.6;
-const MAX_LINE_SPACING = 2.1;
+const MAX_LINE_SPACING = 2.8;
+const MAX_BLOCK_LINE_SPACING = 2.1;
 
 /** A longer stack holds several people. */
 const MAX_BLOCK_LENGTH = 5;
-const WIDE_SPACING_QUANTILE = 0.85;
-const WIDE_SPACING_TOLERANCE = 0.85;
+const WIDE_DISTANCE_QUANTILE = 0.85;
+const SAME_DISTANCE_RATIO = 0.85;
+
+function getLineSpacing(upper: Line, lower: Line): number {
+  return (
+    (lower.baseline - upper.baseline) / Math.max(upper.fontSize, lower.fontSize)
+  );
+}
 
 function isStacked(upper: Line, lower: Line): boolean {
-  const spacing =
-    (lower.baseline - upper.baseline) /
-    Math.max(upper.fontSize, lower.fontSize);
+  const spacing = getLineSpacing(upper, lower);
   return (
     spacing >= MIN_LINE_SPACING &&
     spacing <= MAX_LINE_SPACING &&
@@ -26,7 +32,7 @@ function findStacks(lines: readonly Line[]): Line[][] {
   const stacks: Line[][] = [];
   const stacksByLastLine = new Map<Line, Line[]>();
   for (const line of lines) {
-    // The line above may be up to twice as large.
+    // The window extends twice as far up, since the line above may be larger.
     const radius = MAX_LINE_SPACING * line.fontSize;
     const upper = findNearY(lines, line.centerY - radius, radius)
       .reverse()
@@ -43,28 +49,50 @@ function findStacks(lines: readonly Line[]): Line[][] {
   return stacks;
 }
 
-/** Returns the spacing at which `stack` divides into blocks. An evenly spaced list divides at every line. */
-function getBlockSpacing(stack: Line[]): number {
-  if (stack.length <= MAX_BLOCK_LENGTH) {
-    return Infinity;
-  }
-  const spacings = stack
+/** Creates a test of whether two consecutive lines of `stack` describe one person. */
+function createBlockTest(stack: Line[]): (upper: Line, lower: Line) => boolean {
+  const distances = stack
     .slice(1)
     .map((line, index) => line.baseline - stack[index]!.baseline);
-  return WIDE_SPACING_TOLERANCE * getQuantile(spacings, WIDE_SPACING_QUANTILE);
+  const narrowDistance = getQuantile(distances, 0);
+  // A long stack divides at its widest distances: at every line, if they are even.
+  const dividingDistance =
+    stack.length > MAX_BLOCK_LENGTH
+      ? SAME_DISTANCE_RATIO * getQuantile(distances, WIDE_DISTANCE_QUANTILE)
+      : Infinity;
+  return (upper, lower) => {
+    const distance = lower.baseline - upper.baseline;
+    const startsLargerText =
+      upper.previousInBlock !== null &&
+      upper.fontSize < SAME_FONT_RATIO * lower.fontSize &&
+      narrowDistance < SAME_DISTANCE_RATIO * distance;
+    return (
+      distance < dividingDistance &&
+      getLineSpacing(upper, lower) <= MAX_BLOCK_LINE_SPACING &&
+      !startsLargerText
+    );
+  };
 }
 
 /** Sets the block fields on `lines`, which are ordered by `centerY`. */
 export function linkBlocks(lines: readonly Line[]): void {
-  for (const stack of findStacks(lines)) {
-    const blockSpacing = getBlockSpacing(stack);
+  for (const stack of findStacks(lines).filter(({ length }) => length > 1)) {
+    const isSameBlock = createBlockTest(stack);
     stack.forEach((line, index) => {
       const upper = stack[index - 1];
-      if (upper && line.baseline - upper.baseline < blockSpacing) {
+      if (upper && isSameBlock(upper, line)) {
         upper.nextInBlock = line;
         line.previousInBlock = upper;
         line.blockIndex = upper.blockIndex + 1;
       }
     });
   }
+}
+
+export function getBlockHead(line: Line): Line {
+  let head = line;
+  while (head.previousInBlock) {
+    head = head.previousInBlock;
+  }
+  return head;
 }

@@ -5,11 +5,17 @@ import {
   isSameColumn,
   isSameRow,
 } from './regions';
+import { getFontSimilarity } from './style';
 
 /** The number of recent lines of a column that a new line is compared with. */
 const COMPARED_LINE_COUNT = 3;
+const MAX_TITLE_COUNT = 4;
 
 function countAlignedLines(column: Line[], line: Line): number {
+  // A wide title can align with two columns, and must not merge them.
+  if (getHorizontalGap(column[column.length - 1]!, line) > 0) {
+    return 0;
+  }
   return column
     .slice(-COMPARED_LINE_COUNT)
     .filter(other => isSameColumn(other, line)).length;
@@ -43,14 +49,16 @@ export function findHeader(
   lines: readonly Line[],
   patterns: RegExp[],
 ): Line | undefined {
-  const middleCell = cells[Math.floor(cells.length / 2)];
+  // The first cells may be page titles above the header.
+  const cell = cells[Math.min(Math.floor(cells.length / 2), MAX_TITLE_COUNT)];
   return (
-    middleCell &&
-    lines.find(
+    cell &&
+    findNearY(lines, 0, cell.top).find(
       line =>
-        line.bottom < middleCell.top &&
-        getHorizontalGap(line, middleCell) === 0 &&
-        patterns.some(pattern => pattern.test(line.name)),
+        getHorizontalGap(line, cell) === 0 &&
+        getFontSimilarity(line.fontSize, cell.fontSize) > 0.25 &&
+        patterns.some(pattern => pattern.test(line.name)) &&
+        findNearY(lines, line.centerY, line.fontSize).length > 1,
     )
   );
 }

@@ -1,17 +1,19 @@
 import { getMedian, getQuantile, sortByScore } from '../statistics';
 import type { Line, Pair } from '../types';
+import { getBlockHead } from './blocks';
 import {
   compareByPosition,
   findNearY,
   getHorizontalGap,
   getRowPitches,
-  getVerticalGap,
   isSameColumn,
   isSameRow,
 } from './regions';
-import { getStyleSimilarity, type Template } from './templates';
+import { createSimilarityRater } from './style';
+import { isCaption, type Template } from './templates';
 
 const MIN_SIMILARITY = 0.45;
+const MIN_CONFIRMED_SIMILARITY = 0.3;
 /** Two people can share a name; more repeats indicate a label. */
 const MAX_REPEAT_COUNT = 2;
 
@@ -29,21 +31,15 @@ function getCellHeight({ face, line }: Pair): number {
 
 /** Lists the lines that resemble `names`, most similar first. */
 function findSimilarLines(names: Line[], lines: readonly Line[]): Line[] {
-  const style = {
-    fontSize: getMedian(names.map(line => line.fontSize)),
-    blockIndex: getMedian(names.map(line => line.blockIndex)),
-  };
-  const typicalScore = getMedian(names.map(line => line.nameScore));
-  const getSimilarity = (line: Line): number =>
-    getStyleSimilarity(style, line) *
-    Math.min(line.nameScore / typicalScore, 1);
+  const getSimilarity = createSimilarityRater(names);
   const nameSet = new Set(names);
   return sortByScore(
     lines.filter(
       line =>
         !nameSet.has(line) &&
         line.repeatCount <= MAX_REPEAT_COUNT &&
-        getSimilarity(line) >= MIN_SIMILARITY,
+        getSimilarity(line) >=
+          (line.isConfirmed ? MIN_CONFIRMED_SIMILARITY : MIN_SIMILARITY),
     ),
     getSimilarity,
   );
@@ -59,25 +55,27 @@ function getColumnPitch(names: Line[]): number | null {
   return distances.length > 0 ? getQuantile(distances, 0) : null;
 }
 
-function isNextColumn(
+/** Creates a test of whether `line` is in the grid column next to `name`. */
+function createColumnTest(
   template: Template,
-  columnPitch: number | null,
-  a: Line,
-  b: Line,
-): boolean {
-  const distance = Math.abs(a.centerX - b.centerX);
-  if (columnPitch === null) {
+  names: Line[],
+): (name: Line, line: Line) => boolean {
+  const pitch = getColumnPitch(names);
+  if (pitch === null) {
     // Captions form grids. Beside a name in a list are only its other fields.
-    return (
-      getVerticalGap(template.face, template.line) > 0 &&
-      template.line.left < template.face.right &&
-      distance > template.face.size
-    );
+    return (name, line) =>
+      isCaption(template) &&
+      Math.abs(name.centerX - line.centerX) > template.face.size;
   }
-  // The measured pitch spans two columns if the faces between them are missing.
-  return [columnPitch, columnPitch / 2].some(
-    pitch => Math.abs(distance - pitch) <= COLUMN_PITCH_TOLERANCE * columnPitch,
-  );
+  const centers = names.map(name => name.centerX);
+  const [left, right] = [getQuantile(centers, 0), getQuantile(centers, 1)];
+  return (name, line) => {
+    const distance = Math.abs(name.centerX - line.centerX) / pitch;
+    // The measured pitch spans several columns if the faces between them are missing.
+    const isBetweenColumns =
+      line.centerX > left && line.centerX < right && isCaption(template);
+    return isBetweenColumns || Math.abs(distance - 1) <= COLUMN_PITCH_TOLERANCE;
+  };
 }
 
 /** Keeps the `candidates` that a chain of neighbouring cells links to `names`. */
@@ -87,7 +85,7 @@ function keepConnected(
   candidates: Line[],
   maxDistance: number,
 ): Line[] {
-  const columnPitch = getColumnPitch(names);
+  const isNextColumn = createColumnTest(template, names);
   const sorted = [...candidates].sort(compareByPosition);
   const connected = new Set(names);
   // Iteration also visits the lines that are added on the way.
@@ -95,8 +93,7 @@ function keepConnected(
     for (const line of findNearY(sorted, name.centerY, maxDistance)) {
       if (
         isSameColumn(name, line) ||
-        (isSameRow(name, line) &&
-          isNextColumn(template, columnPitch, name, line))
+        (isSameRow(name, line) && isNextColumn(name, line))
       ) {
         connected.add(line);
       }
@@ -113,12 +110,14 @@ function keepSeparated(
 ): Line[] {
   const sorted = [...names, ...candidates].sort(compareByPosition);
   const accepted = new Set(names);
+  const usedBlocks = new Set(names.map(getBlockHead));
   for (const line of candidates) {
     const isOccupied = findNearY(sorted, line.centerY, minDistance).some(
       other => accepted.has(other) && getHorizontalGap(line, other) === 0,
     );
-    if (!isOccupied) {
+    if (!isOccupied && !usedBlocks.has(getBlockHead(line))) {
       accepted.add(line);
+      usedBlocks.add(getBlockHead(line));
     }
   }
   return sorted.filter(line => accepted.has(line));
@@ -145,8 +144,10 @@ export function addFacelessNames(
   );
   // Missing faces inflate `pairedPitch`, so measure again with the candidates.
   const minDistance = Math.min(cellHeight, MIN_ROW_DISTANCE * pairedPitch);
-  const pitch = getMedian(
+  // Section headings widen some distances, so take the lower quartile.
+  const pitch = getQuantile(
     getRowPitches(keepSeparated(names, candidates, minDistance)),
+    0.25,
   );
   return keepSeparated(
     names,

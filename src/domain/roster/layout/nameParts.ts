@@ -1,14 +1,15 @@
-import { getMean, getMedian, getQuantile, isMajority } from '../statistics';
+import { getMean, getQuantile, isMajority } from '../statistics';
 import {
   FAMILY_NAME_HEADER,
   GIVEN_NAME_HEADER,
   NAME_PARTICLES,
 } from '../text/vocabulary';
-import { hasHanCharacter, isSingleWord, splitWords } from '../text/words';
+import { countNameWords, hasHanCharacter, isSingleWord } from '../text/words';
 import type { Line } from '../types';
 import { findAdjacentCell, findHeader } from './columns';
-import { getFontSimilarity } from './regions';
+
 import { getDistinctNameScore } from './scoring';
+import { getFontSimilarity, getMedianFontSize, SAME_FONT_RATIO } from './style';
 
 /** The lines that make up each name, in spoken order, by its first line. */
 export type NameParts = Map<Line, Line[]>;
@@ -16,8 +17,9 @@ export type NameParts = Map<Line, Line[]>;
 const MIN_PART_SCORE = 0.3;
 const MIN_COLUMN_SCORE = 0.45;
 const MIN_FONT_SIMILARITY = 0.6;
-/** Subtitles below this share of the names' font size are told apart by size. */
-const SUBTITLE_FONT_RATIO = 0.92;
+const MAX_LINE_COUNT = 3;
+/** A layout has subtitles if more than this share of its names has a line below. */
+const MIN_SUBTITLE_SHARE = 0.3;
 
 /** Joins separate columns of given and family names. Returns null for any other layout. */
 function joinNameColumns(
@@ -62,7 +64,7 @@ function isIncomplete({ name, text }: Line): boolean {
   return (
     isSingleWord(name) ||
     /[-,]$/.test(text) ||
-    NAME_PARTICLES.has(splitWords(name).pop() ?? '')
+    NAME_PARTICLES.has(name.slice(name.lastIndexOf(' ') + 1))
   );
 }
 
@@ -70,42 +72,46 @@ function getWidth(line: Line): number {
   return line.right - line.left;
 }
 
-/** Joins each name with the lines onto which it wraps. */
-function joinWrappedLines(names: Line[]): NameParts {
+/** Creates a test of whether `next`, the line below `line`, continues one of `names`. */
+function createWrapTest(names: Line[]): (line: Line, next: Line) => boolean {
   const nameSet = new Set(names);
-  const nameSize = getMedian(names.map(line => line.fontSize));
+  const nameSize = getMedianFontSize(names);
   const maxWidth = getQuantile(names.map(getWidth), 1);
   const completeNames = names.filter(line => !isIncomplete(line));
-  const hasSubtitles = isMajority(
-    completeNames,
-    line => line.nextInBlock !== null,
-  );
-  const subtitleSize = getMedian(
-    completeNames.flatMap(line => line.nextInBlock?.fontSize ?? []),
-  );
+  const subtitles = completeNames.flatMap(line => line.nextInBlock ?? []);
+  const hasSubtitles =
+    subtitles.length > MIN_SUBTITLE_SHARE * completeNames.length;
+  const subtitleSize = getMedianFontSize(subtitles);
   const hasSmallerSubtitles =
-    hasSubtitles && subtitleSize < SUBTITLE_FONT_RATIO * nameSize;
-  const minSize = hasSmallerSubtitles
-    ? (nameSize + subtitleSize) / 2
-    : 0.88 * nameSize;
+    hasSubtitles && subtitleSize < SAME_FONT_RATIO * nameSize;
+  const minSize = hasSmallerSubtitles ? (nameSize + subtitleSize) / 2 : 0;
 
-  const continuesName = (line: Line, next: Line): boolean =>
+  // "Mary Beth" reads as complete. It continues only with a single family name
+  // that did not fit, and that cannot be the subtitle.
+  const isOverflow = (line: Line, next: Line): boolean =>
+    countNameWords(next.name) === 1 &&
+    getWidth(line) + getWidth(next) > maxWidth &&
+    (!hasSubtitles || (hasSmallerSubtitles && next.nextInBlock !== null));
+
+  return (line, next) =>
     !nameSet.has(next) &&
     !hasHanCharacter(line.name + next.name) &&
     next.nameScore >= MIN_PART_SCORE &&
     next.fontSize >= minSize &&
     getFontSimilarity(nameSize, next.fontSize) >= MIN_FONT_SIMILARITY &&
-    (isIncomplete(line) ||
-      ((!hasSubtitles || (hasSmallerSubtitles && next.nextInBlock !== null)) &&
-        getWidth(line) + getWidth(next) > maxWidth));
+    (isIncomplete(line) || isOverflow(line, next));
+}
 
+/** Joins each name with the lines onto which it wraps. */
+function joinWrappedLines(names: Line[]): NameParts {
+  const continuesName = createWrapTest(names);
   return new Map(
     names.map(name => {
       const parts = [name];
       let last = name;
       while (
         last.nextInBlock &&
-        parts.length < 3 &&
+        parts.length < MAX_LINE_COUNT &&
         continuesName(last, last.nextInBlock)
       ) {
         last = last.nextInBlock;

@@ -1,17 +1,20 @@
 import { getMedian } from '../statistics';
 import type { Entry, Face, Line, Pair } from '../types';
 import { addFacelessNames } from './facelessNames';
+import { trimOuterRows } from './outerRows';
 import { findNearY, getRowPitches } from './regions';
 import {
   applyTemplate,
   findTemplates,
+  getFit,
   getOffsetError,
+  isCaption,
   predictNameY,
   selectBestPairs,
   type Template,
 } from './templates';
 
-const TEMPLATE_COUNT = 3;
+const MIN_NAME_SCORE = 0.1;
 /** In face sizes. A face can be anywhere in a video tile. */
 const MAX_LOOSE_OFFSET_ERROR = 2.5;
 
@@ -38,16 +41,25 @@ function pairLoosely(
 function readEntries(
   template: Template,
   faces: readonly Face[],
+  candidates: readonly Line[],
   lines: readonly Line[],
 ): Entry[] {
-  const pairedNames = applyTemplate(template, faces, lines).map(
+  const pairedNames = applyTemplate(template, faces, candidates).map(
     pair => pair.line,
   );
-  const names = addFacelessNames(template, pairedNames, lines);
+  const names = trimOuterRows(
+    addFacelessNames(template, pairedNames, candidates),
+    { pairedNames, hasCaptions: isCaption(template), lines },
+  );
   const facesByName = new Map(
     pairLoosely(template, faces, names).map(({ face, line }) => [line, face]),
   );
-  return names.map(line => ({ line, face: facesByName.get(line) ?? null }));
+  return names.map(line => {
+    const face = facesByName.get(line);
+    return face
+      ? { line, face, fit: getFit(getOffsetError(template, face, line)) }
+      : { line, face: null };
+  });
 }
 
 /** Returns alternative readings of a layout that repeats a face and a name. */
@@ -55,7 +67,8 @@ export function readPhotoLayouts(
   faces: readonly Face[],
   lines: readonly Line[],
 ): Entry[][] {
-  return findTemplates(faces, lines, TEMPLATE_COUNT).map(template =>
-    readEntries(template, faces, lines),
+  const candidates = lines.filter(line => line.nameScore >= MIN_NAME_SCORE);
+  return findTemplates(faces, candidates).map(template =>
+    readEntries(template, faces, candidates, lines),
   );
 }

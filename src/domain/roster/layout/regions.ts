@@ -1,13 +1,9 @@
-import { clamp, type Rectangle } from '../../geometry';
+import type { Rectangle } from '../../geometry';
 import type { Line, Region } from '../types';
 
 // Tolerances in em. An icon or a list number can indent the left edge.
 const ALIGNMENT_TOLERANCE = 0.6;
 const INDENT_TOLERANCE = 1.6;
-
-/** Font size ratios at which two lines count as different and as the same. */
-const DIFFERENT_FONT_RATIO = 0.7;
-const SAME_FONT_RATIO = 0.92;
 
 export function createRegion({ x, y, width, height }: Rectangle): Region {
   return {
@@ -68,16 +64,6 @@ export function isSameRow(a: Line, b: Line): boolean {
   return (
     Math.abs(a.baseline - b.baseline) <=
     ALIGNMENT_TOLERANCE * Math.min(a.fontSize, b.fontSize)
-  );
-}
-
-/** Rates two font sizes from 0 (clearly different) to 1 (equal within noise). */
-export function getFontSimilarity(a: number, b: number): number {
-  const ratio = a < b ? a / b : b / a;
-  return clamp(
-    (ratio - DIFFERENT_FONT_RATIO) / (SAME_FONT_RATIO - DIFFERENT_FONT_RATIO),
-    0,
-    1,
   );
 }
 

@@ -1,6 +1,7 @@
-import { getMedian, getSum } from '../statistics';
+import { getSum, sortByScore } from '../statistics';
 import type { Entry, Line, Pair } from '../types';
 import { getHorizontalGap, getVerticalGap } from './regions';
+import { getMedianFontSize } from './style';
 
 // The cost of a gap of one face size. Table columns can be far from the photo,
 // but captions are close to it.
@@ -11,10 +12,27 @@ const VERTICAL_GAP_COST = 0.4;
 /** Priors for the less common positions of a name. */
 const ABOVE_FACE_FACTOR = 0.8;
 const LEFT_OF_FACE_FACTOR = 0.9;
+const BELOW_RIGHT_FACTOR = 0.7;
 const INSIDE_BLOCK_FACTOR = 0.85;
+
+/** Distinguishes names from capitalised titles, companies and cities. */
+const CONFIRMED_FACTOR = 1.5;
 
 /** The weight of a name without a face; a face adds its proximity. */
 const FACELESS_WEIGHT = 0.25;
+
+function getSidePrior({ face, line }: Pair): number {
+  if (line.left > face.right) {
+    // A caption below and to the right usually belongs to the next tile.
+    return line.top > face.bottom + face.size / 4 ? BELOW_RIGHT_FACTOR : 1;
+  }
+  if (line.bottom < face.top) {
+    return ABOVE_FACE_FACTOR;
+  }
+  return line.right < face.left && line.top < face.bottom
+    ? LEFT_OF_FACE_FACTOR
+    : 1;
+}
 
 /** Rates from 0 to 1 how plausible the position of `line` is for the name of `face`. */
 export function getProximity({ face, line }: Pair): number {
@@ -24,24 +42,22 @@ export function getProximity({ face, line }: Pair): number {
     HORIZONTAL_GAP_COST * gapX +
     VERTICAL_GAP_COST * gapY +
     DIAGONAL_GAP_COST * gapX * Math.min(gapY, 1);
-  const isAbove = line.bottom < face.top && line.left < face.right;
-  const isLeft = line.right < face.left && gapY === 0;
-  return (
-    ((isAbove ? ABOVE_FACE_FACTOR : 1) * (isLeft ? LEFT_OF_FACE_FACTOR : 1)) /
-    (1 + cost)
-  );
+  return getSidePrior({ face, line }) / (1 + cost);
 }
 
 /** Names rarely repeat, unlike roles, statuses and buttons. */
 export function getDistinctNameScore(line: Line): number {
-  return line.nameScore / line.repeatCount;
+  return (
+    (line.nameScore * (line.isConfirmed ? CONFIRMED_FACTOR : 1)) /
+    line.repeatCount
+  );
 }
 
-function scoreEntry({ face, line }: Entry): number {
+function scoreEntry({ face, line, fit = 1 }: Entry): number {
   return (
     getDistinctNameScore(line) *
     (line.blockIndex === 0 ? 1 : INSIDE_BLOCK_FACTOR) *
-    (FACELESS_WEIGHT + (face ? getProximity({ face, line }) : 0))
+    (FACELESS_WEIGHT + (face ? fit * getProximity({ face, line }) : 0))
   );
 }
 
@@ -49,6 +65,10 @@ function scoreEntry({ face, line }: Entry): number {
 export function scoreEntries(entries: readonly Entry[]): number {
   return (
     getSum(entries.map(scoreEntry)) *
-    getMedian(entries.map(({ line }) => line.fontSize))
+    getMedianFontSize(entries.map(({ line }) => line))
   );
+}
+
+export function selectBestReading(readings: readonly Entry[][]): Entry[] {
+  return sortByScore(readings, scoreEntries)[0] ?? [];
 }

@@ -1,12 +1,8 @@
 import { getMean, sampleEvenly, sortByScore } from '../statistics';
 import type { Face, Line, Pair } from '../types';
-import {
-  findNearY,
-  getFontSimilarity,
-  getHorizontalGap,
-  getVerticalGap,
-} from './regions';
-import { scoreEntries } from './scoring';
+import { findNearY, getHorizontalGap, getVerticalGap } from './regions';
+import { getProximity, scoreEntries } from './scoring';
+import { getStyleSimilarity } from './style';
 
 /** One face and its name, as the pattern for all the others. */
 export type Template = Pair;
@@ -15,6 +11,8 @@ export type Template = Pair;
 const SEED_FACE_COUNT = 5;
 const SEED_LINE_COUNT = 6;
 const TEST_FACE_COUNT = 12;
+const MAX_TEMPLATE_COUNT = 3;
+const RUNNER_UP_SCORE_RATIO = 0.55;
 
 // Distances in face sizes.
 const MAX_CAPTION_DISTANCE = 4;
@@ -22,8 +20,14 @@ const MAX_ROW_GAP = 0.5;
 const OFFSET_SCALE = 0.5;
 const MAX_OFFSET_ERROR = 1;
 
-const OTHER_BLOCK_INDEX_FACTOR = 0.5;
+/** A template that matches once is believed only this close to its face. */
+const MIN_SINGLE_PROXIMITY = 0.5;
 const MIN_MATCH_SCORE = 0.2;
+
+/** Tests whether the name is above or below its face, rather than beside it. */
+export function isCaption({ face, line }: Template): boolean {
+  return getVerticalGap(face, line) > 0 && line.left < face.right;
+}
 
 /** Returns the y coordinate at which `template` expects the name of `face`. */
 export function predictNameY(template: Template, face: Face): number {
@@ -46,15 +50,9 @@ export function getOffsetError(
   return Math.hypot(errorX, errorY) / template.face.size;
 }
 
-/** Rates from 0 to 1 whether `line` has the font size and block index of `reference`. */
-export function getStyleSimilarity(
-  reference: Pick<Line, 'fontSize' | 'blockIndex'>,
-  line: Line,
-): number {
-  return (
-    getFontSimilarity(reference.fontSize, line.fontSize) *
-    (reference.blockIndex === line.blockIndex ? 1 : OTHER_BLOCK_INDEX_FACTOR)
-  );
+/** Converts an offset error to a factor from 0 to 1. */
+export function getFit(offsetError: number): number {
+  return 1 / (1 + (offsetError / OFFSET_SCALE) ** 2);
 }
 
 function scoreMatch(template: Template, face: Face, line: Line): number {
@@ -64,8 +62,9 @@ function scoreMatch(template: Template, face: Face, line: Line): number {
   }
   // The square root lets position outweigh the form of an unusual name.
   return (
-    (getStyleSimilarity(template.line, line) * Math.sqrt(line.nameScore)) /
-    (1 + (error / OFFSET_SCALE) ** 2)
+    getStyleSimilarity(template.line, line) *
+    Math.sqrt(line.nameScore) *
+    getFit(error)
   );
 }
 
@@ -107,10 +106,7 @@ export function applyTemplate(
 }
 
 /** Lists the most plausible names of `face`: in its row at any distance, or near it. */
-export function proposeTemplates(
-  face: Face,
-  lines: readonly Line[],
-): Template[] {
+function proposeTemplates(face: Face, lines: readonly Line[]): Template[] {
   const maxDistance = MAX_CAPTION_DISTANCE * face.size;
   const templates = findNearY(lines, face.centerY, maxDistance)
     .filter(
@@ -125,32 +121,44 @@ export function proposeTemplates(
   );
 }
 
-/** Returns the `count` templates that repeat best, each for a different set of lines. */
+interface Trial {
+  template: Template;
+  pairs: Pair[];
+  score: number;
+}
+
+function tryTemplate(
+  template: Template,
+  faces: readonly Face[],
+  lines: readonly Line[],
+): Trial {
+  const pairs = applyTemplate(template, faces, lines);
+  const isPlausible =
+    pairs.length > 1 || getProximity(template) >= MIN_SINGLE_PROXIMITY;
+  const score = scoreEntries(pairs) * getMean(pairs.map(pair => pair.score));
+  return { template, pairs, score: isPlausible ? score : 0 };
+}
+
+/** Returns the templates that repeat best, each for a different set of lines. */
 export function findTemplates(
   faces: readonly Face[],
   lines: readonly Line[],
-  count: number,
 ): Template[] {
   const testFaces = sampleEvenly(faces, TEST_FACE_COUNT);
   const trials = sampleEvenly(testFaces, SEED_FACE_COUNT)
     .flatMap(face => proposeTemplates(face, lines))
-    .map(template => ({
-      template,
-      pairs: applyTemplate(template, testFaces, lines),
-    }));
-  const rankedTrials = sortByScore(
-    trials,
-    ({ pairs }) => scoreEntries(pairs) * getMean(pairs.map(pair => pair.score)),
-  );
-  const selected: typeof trials = [];
-  for (const trial of rankedTrials) {
+    .map(template => tryTemplate(template, testFaces, lines))
+    .sort((a, b) => b.score - a.score);
+  const minScore = RUNNER_UP_SCORE_RATIO * (trials[0]?.score ?? 0);
+  const selected: Trial[] = [];
+  for (const trial of trials.filter(({ score }) => score > minScore)) {
     const { face, line } = trial.template;
     const isCovered = selected.some(({ pairs }) =>
       pairs.some(pair => pair.face === face && pair.line === line),
     );
-    if (!isCovered && selected.length < count) {
+    if (!isCovered) {
       selected.push(trial);
     }
   }
-  return selected.map(trial => trial.template);
+  return selected.slice(0, MAX_TEMPLATE_COUNT).map(trial => trial.template);
 }

@@ -13,26 +13,24 @@ import {
 import { isSingleWord } from '../text/words';
 import type { Entry, Line } from '../types';
 import { findColumns, findHeader } from './columns';
-import { compareByPosition, getFontSimilarity, getRowPitches } from './regions';
+import { compareByPosition, findNearY, getRowPitches } from './regions';
 import { getDistinctNameScore, scoreEntries } from './scoring';
+import { getFontSimilarity, getMedianFontSize, SAME_FONT_RATIO } from './style';
 
 const MIN_NAME_SCORE = 0.3;
 const MIN_SIMILARITY = 0.5;
 /** Without faces, a column needs this sum of name scores to count as a list of people. */
 const MIN_COLUMN_SCORE = 1.5;
-/** The share of the names' mean score and font size that other lines need to be names too. */
-const PEER_SCORE_RATIO = 0.85;
-const PEER_FONT_RATIO = 0.92;
-/** A line further than this many row pitches from both neighbours is outside the list. */
-const MAX_ROW_DISTANCE = 4;
+/** The share of the names' mean score that other lines need to be names too. */
+const PEER_SCORE_RATIO = 0.75;
+/** The largest distance between consecutive names, in row pitches. */
+const MAX_REGULAR_GAP = 1.25;
+/** Lines with no confirmed name, where this many are expected, are another field. */
+const SIGNIFICANT_CONFIRMED_COUNT = 3.5;
 const NAME_HEADER_FACTOR = 3;
 
-function getFontSize(lines: readonly Line[]): number {
-  return getMedian(lines.map(line => line.fontSize));
-}
-
 function getMeanScore(lines: readonly Line[]): number {
-  return getMean(lines.map(getDistinctNameScore));
+  return getMean(lines.map(line => line.nameScore / line.repeatCount));
 }
 
 function scoreNames(names: Line[]): number {
@@ -41,9 +39,14 @@ function scoreNames(names: Line[]): number {
 
 /** Tests whether `lines`, taken together, are more names like `names`. */
 function arePeers(names: Line[], lines: Line[]): boolean {
+  const isConfirmed = (line: Line): boolean => line.isConfirmed;
+  const expectedConfirmedCount =
+    (lines.length * names.filter(isConfirmed).length) / names.length;
   return (
+    (lines.some(isConfirmed) ||
+      expectedConfirmedCount < SIGNIFICANT_CONFIRMED_COUNT) &&
     getMeanScore(lines) >= PEER_SCORE_RATIO * getMeanScore(names) &&
-    getFontSize(lines) >= PEER_FONT_RATIO * getFontSize(names)
+    getMedianFontSize(lines) >= SAME_FONT_RATIO * getMedianFontSize(names)
   );
 }
 
@@ -64,7 +67,7 @@ function dropSubtitles(column: Line[]): Line[] {
 
 function keepTypicalLines(lines: Line[]): Line[] {
   const names = lines.filter(line => line.nameScore >= MIN_NAME_SCORE);
-  const fontSize = getFontSize(names);
+  const fontSize = getMedianFontSize(names);
   const typicalScore = getMedian(names.map(line => line.nameScore));
   const needsMarker = isMajority(names, line => line.hasListMarker);
   return lines.filter(line =>
@@ -77,13 +80,23 @@ function keepTypicalLines(lines: Line[]): Line[] {
   );
 }
 
-function dropIsolatedLines(names: Line[]): Line[] {
-  const maxDistance = MAX_ROW_DISTANCE * getMedian(getRowPitches(names));
-  return names.filter((line, index) =>
-    [names[index - 1], names[index + 1]].some(
-      other => other && Math.abs(other.centerY - line.centerY) <= maxDistance,
-    ),
-  );
+/** Drops the lines that stand apart: far from every name, or weak and after a gap, as headings are. */
+function dropHeadings(names: Line[]): Line[] {
+  const pitch = getMedian(getRowPitches(names));
+  const typicalScore = getMedian(names.map(line => line.nameScore));
+  return names.filter((line, index) => {
+    const gapAbove =
+      (line.centerY - (names[index - 1]?.centerY ?? -Infinity)) / pitch;
+    const gapBelow =
+      ((names[index + 1]?.centerY ?? Infinity) - line.centerY) / pitch;
+    if (line.hasListMarker || line.isConfirmed || gapAbove <= MAX_REGULAR_GAP) {
+      return true;
+    }
+    return (
+      line.nameScore >= PEER_SCORE_RATIO * typicalScore &&
+      gapBelow <= MAX_REGULAR_GAP
+    );
+  });
 }
 
 interface NameColumn {
@@ -92,7 +105,7 @@ interface NameColumn {
 }
 
 function readColumn(column: Line[], lines: readonly Line[]): NameColumn {
-  const names = dropIsolatedLines(keepTypicalLines(dropSubtitles(column)));
+  const names = dropHeadings(keepTypicalLines(dropSubtitles(column)));
   const header = findHeader(names, lines, [
     FULL_NAME_HEADER,
     GIVEN_NAME_HEADER,
@@ -108,9 +121,14 @@ function readColumn(column: Line[], lines: readonly Line[]): NameColumn {
 function continuesList(main: NameColumn, other: NameColumn): boolean {
   return (
     main.hasNameHeader === other.hasNameHeader &&
+    isMajority(
+      other.names,
+      line => findNearY(main.names, line.centerY, line.fontSize / 2).length > 0,
+    ) &&
     !isMajority(other.names, line => isSingleWord(line.name)) &&
     arePeers(main.names, other.names) &&
-    getFontSize(main.names) >= PEER_FONT_RATIO * getFontSize(other.names)
+    getMedianFontSize(main.names) >=
+      SAME_FONT_RATIO * getMedianFontSize(other.names)
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ParsedName } from '../types';
-import { CREDENTIALS, GENERATION_SUFFIX, NAME_PARTICLES } from './vocabulary';
-import { hasLabelWord, splitWords } from './words';
+import { CREDENTIALS, GENERATION_SUFFIX } from './vocabulary';
+import { countNameWords, hasLabelWord } from './words';
 
 /** Most lines are plain words, which need none of the steps below. */
 const PLAIN_WORDS = /^[A-Za-z]{2,}( [A-Za-z]{2,})*$/;
@@ -14,8 +14,12 @@ const DETAIL_SEPARATOR =
 const LEADING_SYMBOLS = /^[^\p{L}\d@#]+/u;
 const TRAILING_SYMBOLS = /(?:[^\p{L}\p{M}\d.?!-]|\ufe0f|\.{2,})+$/u;
 const SPACE_BETWEEN_HAN = /([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g;
-/** Two or three characters, a space, then a word: "王芳 产品经理". */
-const HAN_NAME_WITH_DETAIL = /^([\u3400-\u9fff]{2,3}) ([\u3400-\u9fff]{2,}.*)$/;
+/** "王芳 产品经理". Two characters on each side are one name: "欧阳 志明". */
+const HAN_NAME_WITH_DETAIL =
+  /^(?!.. ..$)([\u3400-\u9fff]{2,3}) ([\u3400-\u9fff]{2,}.*)$/;
+/** Text recognition merges a role badge with the full name before it. */
+const NAME_WITH_BADGE =
+  /^(\S+ .+) (?:(?:co-)?host|admin|owner|guest|moderator|organi[sz]er|you)$/i;
 
 /** Removes the spaces that padding or text recognition puts between Chinese characters. */
 export function joinHanCharacters(text: string): string {
@@ -41,10 +45,7 @@ function isCredential(text: string): boolean {
 /** Tests whether the text before the first comma is a single family name. */
 export function startsWithFamilyName(text: string): boolean {
   const [head = ''] = text.split(',');
-  return (
-    splitWords(head).filter(word => !NAME_PARTICLES.has(word.toLowerCase()))
-      .length === 1
-  );
+  return countNameWords(head) === 1;
 }
 
 /** Reads "Ng, Ana", "Ana Ng, PhD", "Al Ng, Jr." and "Ana Ng, Designer". */
@@ -67,10 +68,14 @@ function resolveCommas(
 }
 
 /**
- * Separates the name in `text` from its list marker, annotations and detail.
+ * Separates the name in `lineText` from its list marker, annotations and detail.
  * `isFamilyNameFirst` decides the ambiguous form "García López, María".
  */
-export function parseName(text: string, isFamilyNameFirst = false): ParsedName {
+export function parseName(
+  lineText: string,
+  isFamilyNameFirst = false,
+): ParsedName {
+  const text = NAME_WITH_BADGE.exec(lineText)?.[1] ?? lineText;
   if (PLAIN_WORDS.test(text)) {
     return { name: text, detail: '', hasListMarker: false };
   }

@@ -1,5 +1,7 @@
 import { MAX_NAME_LENGTH } from '../../limits';
+import { COMMON_GIVEN_NAMES } from './givenNames';
 import {
+  CHINESE_COMPOUND_SURNAME,
   CHINESE_LABEL,
   CHINESE_SURNAMES,
   COMMON_NOUN_ENDING,
@@ -25,7 +27,7 @@ const FACTORS = {
   oneLabelWord: 0.25,
   onlyLabelWords: 0.08,
   commonNounEnding: 0.6,
-  unknownSurname: 0.45,
+  unknownSurname: 0.6,
   digits: 0.3,
 };
 
@@ -67,11 +69,16 @@ function scoreAlphabeticName(name: string): number {
   );
 }
 
-function scoreHanName(name: string): number {
+function scoreHanName(fullName: string): number {
+  // A two-character surname counts as one known character.
+  const hasCompoundSurname = CHINESE_COMPOUND_SURNAME.test(fullName);
+  const length = fullName.length - (hasCompoundSurname ? 1 : 0);
+  const hasSurname =
+    hasCompoundSurname || CHINESE_SURNAMES.has(fullName.charAt(0));
   return (
-    (HAN_LENGTH_SCORES[name.length] ?? 0) *
-    (CHINESE_SURNAMES.has(name.charAt(0)) ? 1 : FACTORS.unknownSurname) *
-    (CHINESE_LABEL.test(name) ? FACTORS.oneLabelWord : 1)
+    (HAN_LENGTH_SCORES[length] ?? 0) *
+    (hasSurname ? 1 : FACTORS.unknownSurname) *
+    (CHINESE_LABEL.test(fullName) ? FACTORS.oneLabelWord : 1)
   );
 }
 
@@ -89,8 +96,15 @@ export function scoreName(name: string): number {
     return scoreAlphabeticName(name);
   }
   const hanPart = (name.match(HAN_RUNS) ?? []).join('');
-  return (
-    scoreHanName(hanPart) *
-    getVocabularyFactor(name.replace(HAN_RUNS, ' ').trim() || hanPart)
-  );
+  const alphabeticPart = name.replace(HAN_RUNS, ' ');
+  return scoreHanName(hanPart) * getVocabularyFactor(alphabeticPart);
+}
+
+/** Tests for a common given name, or for a Chinese surname with a two-character given name. */
+export function isCommonName(name: string): boolean {
+  if (hasHanCharacter(name)) {
+    return name.length === 3 && scoreHanName(name) === 1;
+  }
+  const [firstWord = ''] = name.toLowerCase().split(' ', 1);
+  return COMMON_GIVEN_NAMES.has(firstWord);
 }

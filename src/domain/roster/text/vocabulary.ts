@@ -4,7 +4,7 @@ function createWordSet(...lists: string[]): ReadonlySet<string> {
 
 // Words that are also common names (Baker, Page, Young, May, An, To) are left
 // out of these lists.
-const FUNCTION_WORDS = `about all and are at by for from in into is it not of off
+const FUNCTION_WORDS = `about all and are at by for from in into is it me not of off
   on or our out that the this us we what who with you your`;
 
 const INTERFACE_WORDS = `accept account activity add agenda alerts announcement
@@ -18,7 +18,8 @@ const INTERFACE_WORDS = `accept account activity add agenda alerts announcement
   profile recent record recording remove reply request result roster save schedule
   screen search select send setting share sheet show sign sign-up sort start
   status stop syllabus title today tomorrow tool total unknown unmute untitled
-  update video view yesterday`;
+  update video view yesterday chart document draft drive feedback history
+  item job library notice report saved skip starred task term thread`;
 
 const STATUS_WORDS = `absent accepted active attending available away busy
   confirmed declined going idle invited joined maybe meeting offline online
@@ -80,6 +81,9 @@ export const CHINESE_SURNAMES: ReadonlySet<string> = new Set(
     '張劉陳楊黃趙吳孫馬羅鄭謝許韓鄧馮蔣葉蘇呂盧鍾鐘譚陸韋賈鄒閻龍賀顧龔萬錢嚴歐湯喬賴莊溫齊龐顏聶魯關蘭寧紀畢單駱藍鮑華饒繆簡車項連麥婁竇費衛應鄔邊榮鄺談樂蕭諸區塗',
 );
 
+export const CHINESE_COMPOUND_SURNAME =
+  /^([欧歐][阳陽]|司[马馬徒]|上官|[诸諸]葛|[东東]方|皇甫|令狐|慕容|夏侯|[张張][简簡]|范姜)/;
+
 /** Chinese words for a screen, a role or an organisation, in both scripts. */
 export const CHINESE_LABEL =
   /[部组組室处處科课課系队隊会會局院所厂廠班级級员員师師表单單]$|公司|中心|大[学學]|[经經]理|[总總][监監裁]|主[任管持席]|董事|助理|教授|[顾顧][问問]|管理|[负負][责責]|成[员員]|搜[索尋]|全部|更多|查看|添加|[关關][注闭閉]|[设設][置定]|[联聯][系絡]|通[讯訊知]|消息|文[件档檔]|姓名|在[线線]|[离離][线線]|常用|[应應]用|[项項]目|金融|高[级級]|安全|商[务務]|完成|取消|返回|[时時][间間]/;
@@ -91,4 +95,4 @@ export const FAMILY_NAME_HEADER =
   /^((last|family) ?(names?)?|surnames?|姓氏?)$/i;
 
 export const FULL_NAME_HEADER =
-  /^(((full|display|student|employee|member) )?names?|students?|attendees?|participants?|姓名)$/i;
+  /^(((full|display|student|employee|member) )?names?|student|attendee|participant|姓名)$/i;

@@ -1,4 +1,4 @@
-import { CONTROL_WORDS, LABEL_WORDS } from './vocabulary';
+import { CONTROL_WORDS, LABEL_WORDS, NAME_PARTICLES } from './vocabulary';
 
 const HAN_CHARACTER = /[\u3400-\u9fff]/;
 
@@ -32,4 +32,13 @@ export function isSingleWord(name: string): boolean {
 /** Tests for a button or a presence indicator: "View profile", "online". */
 export function isControlLabel(text: string): boolean {
   return splitWords(text.toLowerCase()).every(word => CONTROL_WORDS.has(word));
+}
+
+/** Counts the words of `name` without its particles: 1 for "van der Berg". */
+export function countNameWords(name: string): number {
+  const words = splitWords(name.toLowerCase());
+  // The last word is never a particle: "Le" is also a family name.
+  return words.filter(
+    (word, index) => index === words.length - 1 || !NAME_PARTICLES.has(word),
+  ).length;
 }
