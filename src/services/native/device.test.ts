@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { resolveLanguage } from '../../domain/settings';
 import { device } from './device';
 
@@ -42,4 +42,15 @@ test("the version is the native project's", () => {
 test("openSettings opens the app's system settings", () => {
   device.openSettings();
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('the %s theme sets the native colour scheme to %s', (theme, scheme) => {
+  const setColorScheme = jest
+    .spyOn(Appearance, 'setColorScheme')
+    .mockImplementation();
+  device.setColorScheme(theme);
+  expect(setColorScheme).toHaveBeenLastCalledWith(scheme);
 });
