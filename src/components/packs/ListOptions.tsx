@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ListTable } from '../../domain/packs/parseList';
-import { countColumns, type ListColumns } from '../../domain/packs/reviewList';
+import { countColumns, type ListColumns } from '../../domain/packs/listColumns';
 import { Chip, ChipGroup, Text } from '../ui';
 
 const FIELDS = ['prompt', 'answer'] as const;

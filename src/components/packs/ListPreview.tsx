@@ -2,13 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { suggestColumns } from '../../domain/packs/listColumns';
 import type { PackItemFields } from '../../domain/packs/packFields';
 import type { ListTable } from '../../domain/packs/parseList';
-import {
-  DEFAULT_COLUMNS,
-  reviewList,
-  type ListRow,
-} from '../../domain/packs/reviewList';
+import { reviewList, type ListRow } from '../../domain/packs/reviewList';
 import { useAppState } from '../../hooks/useAppState';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { selectPackItems } from '../../store/selectors/packs';
@@ -45,7 +42,7 @@ export function ListPreview({
   // Fixed at mount, so that the rows are not marked as duplicates once saved.
   const [savedItems] = useState(currentItems);
   const [table, setTable] = useState(tables[0]);
-  const [columns, setColumns] = useState(DEFAULT_COLUMNS);
+  const [columns, setColumns] = useState(() => suggestColumns(table));
   const [choicesByLine, setChoicesByLine] = useState<Record<number, boolean>>(
     {},
   );
@@ -113,7 +110,7 @@ export function ListPreview({
               columns={columns}
               onChangeTable={newTable => {
                 setTable(newTable);
-                setColumns(DEFAULT_COLUMNS);
+                setColumns(suggestColumns(newTable));
               }}
               onChangeColumns={setColumns}
             />

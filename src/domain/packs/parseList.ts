@@ -41,9 +41,9 @@ function countPairs({ records }: ListTable): number {
     .length;
 }
 
-/** Tabs come from a spreadsheet and not from prose, so one pair is decisive. */
+/** Tabs come from a spreadsheet and not from prose, so their pairs count double. */
 function scoreTable(table: ListTable): number {
-  return table.separator === 'tab' ? MAX_LIST_LENGTH : countPairs(table);
+  return countPairs(table) * (table.separator === 'tab' ? 2 : 1);
 }
 
 function readTable(lines: readonly string[], separator: Separator): ListTable {

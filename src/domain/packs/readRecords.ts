@@ -47,7 +47,8 @@ function parseQuotedRecord(
   delimiter: string,
 ): string[] | undefined {
   const { data, errors } = Papa.parse<string[]>(
-    normalizeQuotes(text, delimiter),
+    // Spaces after a closing quote are accepted only before a line break.
+    `${normalizeQuotes(text, delimiter)}\n`,
     { delimiter, newline: '\n', preview: 1 },
   );
   const [cells = []] = data;

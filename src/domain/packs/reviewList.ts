@@ -1,12 +1,8 @@
 import { collapseWhitespace, parseTextIssue } from '../text';
+import { countColumns, findHeader, type ListColumns } from './listColumns';
 import { getPackItemSchema, type PackItemFields } from './packFields';
 import type { ListTable } from './parseList';
 import type { ListRecord } from './readRecords';
-
-/** The zero-based column of each field. */
-export type ListColumns = Record<keyof PackItemFields, number>;
-
-export const DEFAULT_COLUMNS: ListColumns = { prompt: 0, answer: 1 };
 
 /** A row with an error cannot be saved. */
 export type RowError = `${keyof PackItemFields}${'Missing' | 'TooLong'}`;
@@ -22,22 +18,6 @@ export interface ListRow extends PackItemFields {
   unusedCells: string[];
   error?: RowError;
   warning?: RowWarning;
-}
-
-/** Title rows can precede a header. */
-const MAX_HEADER_INDEX = 3;
-
-const HEADER_WORDS = new Set(
-  [
-    'prompt question front term word answer back definition meaning translation',
-    'country capital english chinese name',
-    '提示 问题 問題 题目 題目 正面 单词 單詞 單字 答案 背面 释义 釋義 意思 翻译 翻譯',
-    '国家 國家 首都 英文 中文 名称 名稱',
-  ].flatMap(words => words.split(' ')),
-);
-
-function isHeader({ cells }: ListRecord): boolean {
-  return cells.filter(cell => HEADER_WORDS.has(cell.toLowerCase())).length >= 2;
 }
 
 function getItemKey({ prompt, answer }: PackItemFields): string {
@@ -59,21 +39,6 @@ function findError(fields: PackItemFields): RowError | undefined {
   return `${field}${isMissing ? 'Missing' : 'TooLong'}`;
 }
 
-/**
- * Returns the number of columns that the list is meant to have. A tab always
- * starts a column; any other separator may be part of the text, so the median
- * counts.
- */
-export function countColumns({ separator, records }: ListTable): number {
-  const cellCounts = records
-    .map(({ cells }) => cells.length)
-    .filter(count => count >= 2)
-    .sort((first, second) => first - second);
-  const lastIndex = cellCounts.length - 1;
-  const index = separator === 'tab' ? lastIndex : Math.floor(lastIndex / 2);
-  return cellCounts[index] ?? 2;
-}
-
 /** Returns one row for every record of `table`, each with its first problem. */
 export function reviewList(
   table: ListTable,
@@ -81,9 +46,7 @@ export function reviewList(
   savedItems: readonly PackItemFields[],
 ): ListRow[] {
   const columnCount = countColumns(table);
-  const headerRecord = table.records
-    .slice(0, MAX_HEADER_INDEX + 1)
-    .find(isHeader);
+  const headerRecord = findHeader(table);
   const savedKeys = new Set(savedItems.map(getItemKey));
   const earlierKeys = new Set<string>();
 
