@@ -37,6 +37,8 @@ export const contacts = {
   clear: 'Clear',
   alreadyAdded: 'Already added',
   namesake: 'Same name as someone you saved',
+  selectedNamesakes_one: '{{count}} has the same name as someone you saved',
+  selectedNamesakes_other: '{{count}} have the same name as someone you saved',
   nameTooLong: 'The name is over {{maxLength}} characters',
   import_one: 'Import {{count}} person',
   import_other: 'Import {{count}} people',

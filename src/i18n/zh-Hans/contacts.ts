@@ -35,6 +35,7 @@ export const contacts: Translation<typeof english> = {
   clear: '清除',
   alreadyAdded: '已添加',
   namesake: '与已保存的人物同名',
+  selectedNamesakes_other: '其中 {{count}} 人与已保存的人物同名',
   nameTooLong: '姓名超过 {{maxLength}} 个字符',
   import_other: '导入 {{count}} 人',
   importing: '正在导入',

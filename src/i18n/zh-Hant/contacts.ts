@@ -36,6 +36,7 @@ export const contacts: Translation<typeof english> = {
   clear: '清除',
   alreadyAdded: '已加入',
   namesake: '與已儲存的人物同名',
+  selectedNamesakes_other: '其中 {{count}} 人與已儲存的人物同名',
   nameTooLong: '姓名超過 {{maxLength}} 個字',
   import_other: '匯入 {{count}} 人',
   importing: '匯入中',

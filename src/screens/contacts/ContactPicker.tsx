@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ContactRows } from '../../components/contacts/ContactRows';
 import { ImportProgress } from '../../components/contacts/ImportProgress';
+import { NamesakeWarning } from '../../components/contacts/NamesakeWarning';
 import { SelectionBar } from '../../components/contacts/SelectionBar';
 import {
   BatchGroupChips,
@@ -17,7 +18,7 @@ import {
 } from '../../components/ui';
 import { useAppContext } from '../../context/AppContextProvider';
 import { useShowToast } from '../../context/ToastProvider';
-import { searchContacts } from '../../domain/contacts/contactSearch';
+import { rankMatches } from '../../domain/search';
 import { useAction } from '../../hooks/useAction';
 import { spacing } from '../../theme/tokens';
 import {
@@ -49,7 +50,7 @@ export function ContactPicker({
   const [groups, setGroups] = useState<BatchGroups>({ tags: [] });
   const [processedCount, setProcessedCount] = useState(0);
   const shownContacts = useMemo(
-    () => searchContacts(list.contacts, query),
+    () => rankMatches(list.contacts, query),
     [list, query],
   );
   const selection = useContactSelection(shownContacts);
@@ -99,6 +100,10 @@ export function ContactPicker({
       footer={
         selectedCount > 0 && (
           <>
+            <NamesakeWarning
+              contacts={list.contacts}
+              selectedIds={selection.selectedIds}
+            />
             <BatchGroupChips groups={groups} onChange={setGroups} />
             <Button
               label={t('contacts.import', { count: selectedCount })}

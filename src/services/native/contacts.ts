@@ -1,18 +1,15 @@
 import { Mutex } from 'async-mutex';
 import { Platform } from 'react-native';
 import addressBook, { type Contact as Entry } from 'react-native-contacts';
-import { CachesDirectoryPath, readDir, unlink } from 'react-native-fs';
 import { check, PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { formatDisplayName } from '../../domain/contacts/displayName';
 import type { Contact, Contacts, ContactsPermissionStatus } from '../contacts';
+import { CONTACT_THUMBNAILS, deleteFileGroups } from './temporaryFiles';
 
 const READ_PERMISSION =
   Platform.OS === 'ios'
     ? PERMISSIONS.IOS.CONTACTS
     : PERMISSIONS.ANDROID.READ_CONTACTS;
-
-/** On iOS, `getAll` writes every thumbnail to the cache under this prefix. */
-const THUMBNAIL_PREFIX = 'rncontacts_';
 
 /**
  * Android copies `displayName` into an empty `givenName`. That value is then
@@ -42,15 +39,6 @@ function convertEntry(entry: Entry): Contact {
     name: getEntryName(entry),
     photoUri: getPhotoUri(entry),
   };
-}
-
-async function deleteThumbnails(): Promise<void> {
-  const files = await readDir(CachesDirectoryPath).catch(() => []);
-  await Promise.allSettled(
-    files
-      .filter(file => file.name.startsWith(THUMBNAIL_PREFIX))
-      .map(file => unlink(file.path)),
-  );
 }
 
 /**
@@ -95,7 +83,7 @@ export function createContacts(): Contacts {
     clearCache: () =>
       cacheMutex.runExclusive(() => {
         listedContacts = [];
-        return deleteThumbnails();
+        return deleteFileGroups([CONTACT_THUMBNAILS]);
       }),
   };
 }

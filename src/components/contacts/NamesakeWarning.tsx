@@ -1,0 +1,32 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppState } from '../../hooks/useAppState';
+import type { Contact } from '../../services/contacts';
+import { selectNamesakeFinder } from '../../store/selectors/duplicates';
+import { Text } from '../ui';
+
+interface Props {
+  contacts: readonly Contact[];
+  selectedIds: ReadonlySet<string>;
+}
+
+/** Counts the selected namesakes, since "Select all" includes rows that are off screen. */
+export function NamesakeWarning({
+  contacts,
+  selectedIds,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const findNamesakes = useAppState(selectNamesakeFinder);
+  const count = useMemo(
+    () =>
+      contacts.filter(
+        ({ id, name }) => selectedIds.has(id) && findNamesakes(name).length > 0,
+      ).length,
+    [contacts, findNamesakes, selectedIds],
+  );
+  return count > 0 ? (
+    <Text preset="captionStrong" color="slipping">
+      {t('contacts.selectedNamesakes', { count })}
+    </Text>
+  ) : null;
+}
