@@ -1,5 +1,8 @@
 import type { Rectangle } from '../geometry';
 
+/** Two boxes show the same thing if they share this much of the smaller one. */
+const MIN_SHARED_AREA = 0.5;
+
 export function getRight({ x, width }: Rectangle): number {
   return x + width;
 }
@@ -46,4 +49,9 @@ export function padRectangle(rectangle: Rectangle, margin: number): Rectangle {
     width: rectangle.width + 2 * margin,
     height: rectangle.height + 2 * margin,
   };
+}
+
+export function isSameObject(first: Rectangle, second: Rectangle): boolean {
+  const smallerArea = Math.min(getArea(first), getArea(second));
+  return getOverlapArea(first, second) > MIN_SHARED_AREA * smallerArea;
 }

@@ -1,5 +1,5 @@
 import type { Rectangle, Size } from '../geometry';
-import { getArea, getBottom, getOverlapArea } from './rectangles';
+import { getBottom, isSameObject } from './rectangles';
 
 /** Height over width. One phone screen fits in one tile. */
 const MAX_TILE_ASPECT_RATIO = 2.5;
@@ -7,8 +7,6 @@ const MAX_TILE_ASPECT_RATIO = 2.5;
 const MIN_TILE_HEIGHT = 1000;
 /** A face or line up to this share of the maximum tile height is whole in one tile. */
 const OVERLAP_SHARE = 0.2;
-/** Two boxes show the same thing if they share this much of the smaller one. */
-const MIN_SHARED_AREA = 0.5;
 
 /** Covers `size` from the top with overlapping full-width tiles. */
 export function listTiles({ width, height }: Size): Rectangle[] {
@@ -29,11 +27,6 @@ export interface TileDetections<Detection> {
   tile: Rectangle;
   /** Their boxes are relative to `tile`. */
   detections: readonly Detection[];
-}
-
-function isSameObject(first: Rectangle, second: Rectangle): boolean {
-  const smallerArea = Math.min(getArea(first), getArea(second));
-  return getOverlapArea(first, second) > MIN_SHARED_AREA * smallerArea;
 }
 
 /**
