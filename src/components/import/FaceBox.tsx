@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { getIntersection } from '../../domain/import/rectangles';
+import { Pressable, StyleSheet } from 'react-native';
+import { getIntersection, padRectangle } from '../../domain/import/rectangles';
 import type { Rectangle, Size } from '../../domain/geometry';
 import {
   fixedColors,
-  iconSizes,
   opacities,
   radii,
   sizes,
   spacing,
 } from '../../theme/tokens';
-import { Icon } from '../ui';
 
-/** A narrower face, as a share of the photo's width, would be hidden by the tick. */
-const MIN_TICKED_WIDTH_SHARE = 0.08;
+/** Keeps the outline off the face, as a share of its width. */
+const MARGIN_SHARE = 0.15;
 
 interface Props {
   face: Rectangle;
@@ -29,15 +27,17 @@ export function FaceBox({
   isKept,
   onPress,
 }: Props): ReactElement {
-  const box = getIntersection(face, { ...imageSize, x: 0, y: 0 });
+  const box = getIntersection(padRectangle(face, MARGIN_SHARE * face.width), {
+    ...imageSize,
+    x: 0,
+    y: 0,
+  });
   const position = {
     left: `${(100 * box.x) / imageSize.width}%`,
     top: `${(100 * box.y) / imageSize.height}%`,
     width: `${(100 * box.width) / imageSize.width}%`,
     height: `${(100 * box.height) / imageSize.height}%`,
   } as const;
-  const isTicked =
-    isKept && box.width >= MIN_TICKED_WIDTH_SHARE * imageSize.width;
   return (
     <Pressable
       aria-hidden
@@ -51,20 +51,14 @@ export function FaceBox({
         isKept ? styles.kept : styles.skipped,
         pressed && styles.pressed,
       ]}
-    >
-      {isTicked && (
-        <View style={styles.tick}>
-          <Icon name="checkmark" size="sm" color="white" />
-        </View>
-      )}
-    </Pressable>
+    />
   );
 }
 
 const styles = StyleSheet.create({
   box: {
     position: 'absolute',
-    borderWidth: sizes.focusBorder,
+    borderWidth: sizes.border,
     borderRadius: radii.sm,
     borderColor: fixedColors.white,
   },
@@ -74,20 +68,8 @@ const styles = StyleSheet.create({
     outlineColor: fixedColors.brand,
   },
   skipped: {
-    borderWidth: sizes.border,
     borderStyle: 'dashed',
     backgroundColor: fixedColors.scrim,
   },
   pressed: { opacity: opacities.pressed },
-  tick: {
-    position: 'absolute',
-    top: -sizes.rowGap,
-    right: -sizes.rowGap,
-    width: iconSizes.md,
-    height: iconSizes.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.full,
-    backgroundColor: fixedColors.brand,
-  },
 });
