@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { formatLocalDate } from '../dates';
 import type { CardState, ReminderSchedule, Settings } from '../records';
-import { getReminderInstant } from './reminderTime';
+import { createInstantGetter, getReminderInstant } from './reminderTime';
 
 export const MAX_TRIGGER_COUNT = 30;
 /** Covers the longest review interval, 30 days, followed by every trigger. */
@@ -69,8 +69,9 @@ export function planReminders(
   now: Date,
 ): ReminderPlan {
   const firstDayOffset = getFirstDayOffset(settings, now);
+  const getInstant = createInstantGetter(settings.reminderTime, now);
   const times = Array.from({ length: CANDIDATE_DAY_COUNT }, (_, index) =>
-    getReminderInstant(settings.reminderTime, now, firstDayOffset + index),
+    getInstant(firstDayOffset + index),
   );
   const [currentDueCount = 0, ...dueCounts] = countDueCards(
     cardStates,
