@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { seedPerson } from '../context';
+import { answerCard } from '../practice';
 import { waitForReminderSync } from '../reminders';
 import { flushUpdates, press, renderApp } from '../renderApp';
 
@@ -28,4 +29,16 @@ test('reaching the reminder time twice in one day gives one notification', async
   expect(reminders.listDelivered()).toMatchObject([
     { time: new Date(2027, 0, 11, 19), dueCount: 1 },
   ]);
+});
+
+test('practising every due card before the reminder time gives no notification', async () => {
+  const { clock, reminders } = await switchReminderOn();
+
+  await press('Practice');
+  await press('Start session');
+  await answerCard('Got it');
+  await act(waitForReminderSync);
+  clock.setNow(new Date(2027, 0, 11, 23, 59));
+
+  expect(reminders.listDelivered()).toEqual([]);
 });

@@ -9,7 +9,7 @@ export const you = {
   themes: { system: 'System', light: 'Light', dark: 'Dark' },
   reminder: {
     toggle: 'Daily reminder',
-    hint: 'Only on days when something is due',
+    hint: 'Only when something is due',
     time: 'Time',
     denied: 'Notifications off in Settings',
   },
@@ -48,7 +48,7 @@ export const you = {
   privacy: {
     title: 'About privacy',
     heading: 'Your people stay with you',
-    summary: 'Namewell has no account, no ads and no server.',
+    summary: 'No account, no ads and no server.',
     sections: {
       storage: 'On this phone',
       sharing: 'What can leave it',
@@ -62,7 +62,7 @@ export const you = {
       backup: {
         title: 'The only copy is here',
         message:
-          "Nothing goes into cloud backups. If you lose this phone or delete the app, your data goes with it. Android's direct transfer to a new phone can bring it along.",
+          'Nothing goes into cloud backups. If you lose this phone or delete the app, your data goes with it. A direct phone-to-phone transfer may bring it along.',
       },
       faces: {
         title: 'Faces are found, not identified',

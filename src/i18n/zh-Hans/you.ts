@@ -8,7 +8,7 @@ export const you: Translation<typeof english> = {
   themes: { system: '跟随系统', light: '浅色', dark: '深色' },
   reminder: {
     toggle: '每日提醒',
-    hint: '只在有内容待复习的日子提醒',
+    hint: '仅在有待复习内容时提醒',
     time: '时间',
     denied: '通知已在设置中关闭',
   },
@@ -45,7 +45,7 @@ export const you: Translation<typeof english> = {
   privacy: {
     title: '关于隐私',
     heading: '你认识的人，只留在你这里',
-    summary: 'Namewell 没有账号、广告和服务器。',
+    summary: '没有账号、广告和服务器。',
     sections: { storage: '在这部手机上', sharing: '哪些会离开手机' },
     facts: {
       stored: {
@@ -56,7 +56,7 @@ export const you: Translation<typeof english> = {
       backup: {
         title: '只有这一份',
         message:
-          '任何内容都不会进入云备份。如果手机丢失或删除应用，数据也会一并消失。Android 的换机直传可以把数据带到新手机。',
+          '任何内容都不会进入云备份。如果手机丢失或删除应用，数据也会一并消失。换机时直接传输或许能把数据带到新手机。',
       },
       faces: {
         title: '只定位人脸，不识别身份',

@@ -8,7 +8,7 @@ export const you: Translation<typeof english> = {
   themes: { system: '跟隨系統', light: '淺色', dark: '深色' },
   reminder: {
     toggle: '每日提醒',
-    hint: '只在有內容待複習的日子提醒',
+    hint: '僅在有待複習內容時提醒',
     time: '時間',
     denied: '通知已在設定中關閉',
   },
@@ -45,7 +45,7 @@ export const you: Translation<typeof english> = {
   privacy: {
     title: '關於隱私',
     heading: '你認識的人，只留在你這裡',
-    summary: 'Namewell 沒有帳號、廣告和伺服器。',
+    summary: '沒有帳號、廣告和伺服器。',
     sections: { storage: '在這支手機上', sharing: '哪些會離開手機' },
     facts: {
       stored: {
@@ -56,7 +56,7 @@ export const you: Translation<typeof english> = {
       backup: {
         title: '只有這一份',
         message:
-          '任何內容都不會進入雲端備份。如果手機遺失或刪除 App，資料也會一併消失。Android 的換機直接轉移可以把資料帶到新手機。',
+          '任何內容都不會進入雲端備份。如果手機遺失或刪除 App，資料也會一併消失。換機時直接轉移或許能把資料帶到新手機。',
       },
       faces: {
         title: '只找出臉，不辨識身分',
@@ -66,7 +66,7 @@ export const you: Translation<typeof english> = {
       contacts: {
         title: '絕不修改聯絡人',
         message:
-          '只有在你選擇從聯絡人加入並允許後才會讀取，而且只複製你選取的人。',
+          '只有在你選擇從聯絡人新增並允許後才會讀取，而且只複製你選取的人。',
       },
       shared: {
         title: '你主動分享的內容',
