@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { readStoredPeople } from '../../../test/context';
+import { readStoredPeople, seedPerson } from '../../../test/context';
 import {
   flushUpdates,
   press,
@@ -55,4 +55,66 @@ test('leaving with unsaved edits asks first', async () => {
   await press('Close');
   await pressInDialog('Discard');
   expect(screen.getByText('No people yet')).toBeVisible();
+});
+
+test('composing "huang" into 黄 at 79 characters is not cut off', async () => {
+  const services = await openForm();
+  const prefix = '王'.repeat(79);
+  await typeText('Name', `${prefix}huang`);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(`${prefix}huang`);
+  // `changeText` bypasses the native limit, so the prop is checked directly.
+  expect(screen.getByLabelText('Name')).not.toHaveProp('maxLength');
+  await typeText('Name', `${prefix}黄`);
+  await press('Save');
+  expect(await readStoredPeople(services)).toMatchObject([
+    { name: `${prefix}黄` },
+  ]);
+});
+
+test('a name of 81 characters is refused on save', async () => {
+  await openForm();
+  await typeText('Name', '王'.repeat(81));
+  await press('Save');
+  expect(screen.getByText('Use 80 characters or fewer')).toBeVisible();
+});
+
+test('pinyin follows the name as it is typed', async () => {
+  await openForm();
+  await typeText('Name', '曾');
+  await typeText('Name', '曾志偉');
+  expect(screen.getByLabelText('Pinyin')).toHaveDisplayValue('zeng zhi wei');
+});
+
+test('edited pinyin stops following the name', async () => {
+  await openForm();
+  await typeText('Name', '曾');
+  await typeText('Pinyin', 'tsang');
+  await typeText('Name', '曾志偉');
+  expect(screen.getByLabelText('Pinyin')).toHaveDisplayValue('tsang');
+});
+
+describe('with 陳偉 saved', () => {
+  beforeEach(async () => {
+    await renderApp(context => seedPerson(context, { name: '陳偉' }));
+    await press('People');
+  });
+
+  test('the same name in the other script is marked before saving', async () => {
+    await press('Add people');
+    await press(/^Add manually/);
+    await typeText('Name', '陈伟');
+    expect(screen.getByText(/already saved/)).toBeVisible();
+  });
+
+  test('the person being edited is not their own duplicate', async () => {
+    await press(/^陳偉/);
+    await press('Edit');
+    expect(screen.queryByText(/this name/)).toBeNull();
+  });
+
+  test('a name from the search field arrives with its pinyin', async () => {
+    await typeText('Search people', '單雄');
+    await press('Add “單雄”');
+    expect(screen.getByLabelText('Pinyin')).toHaveDisplayValue('shan xiong');
+  });
 });

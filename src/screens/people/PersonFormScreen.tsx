@@ -24,6 +24,7 @@ import {
   personFieldsSchema,
   type PersonFields,
 } from '../../domain/people/personFields';
+import { getNamePinyin } from '../../domain/search';
 import { useAction } from '../../hooks/useAction';
 import { useAppState } from '../../hooks/useAppState';
 import type { StackScreenProps } from '../../navigation/routes';
@@ -47,7 +48,7 @@ export function PersonFormScreen({
     resolver: zodResolver(personFieldsSchema),
     defaultValues: person
       ? getPersonFields(person)
-      : { ...EMPTY_PERSON_FIELDS, name, eventId },
+      : { ...EMPTY_PERSON_FIELDS, name, pinyin: getNamePinyin(name), eventId },
   });
   const { control, formState, handleSubmit } = form;
   const { discardDialog, allowLeaving } = useLeaveGuard(

@@ -53,7 +53,12 @@ export async function captureFilters(capture) {
   await capture(page, 'tag');
   await press(page, 'By box');
   await capture(page, 'by-box');
-  await press(page, /^Box \d, 0 people/);
+}
+
+export async function captureEmptyBox(capture) {
+  const page = await openList(3);
+  await press(page, 'By box');
+  await press(page, 'Box 2, 0 people');
   await capture(page, 'empty-box');
 }
 
