@@ -1,0 +1,100 @@
+import {
+  createPortraitFile,
+  getControl,
+  openApp,
+  press,
+  setConditions,
+  typeText,
+  waitForText,
+} from '../../e2e/browser';
+import {
+  captureMyCardCode,
+  createQrImage,
+  fillMyCard,
+  scanImage,
+} from '../../e2e/qrImages';
+
+const LONG_NAME =
+  'Maria de los Ángeles Wolfeschlegelsteinhausen-Bergerdorff y Fernández';
+const LONG_NOTE = '在台北做產品設計，週末騎車上陽明山。'.repeat(7);
+
+async function openSwapCards(options) {
+  const page = await openApp(options);
+  await press(page, 'People');
+  await press(page, 'Swap cards');
+  return page;
+}
+
+async function scanPayload(page, fields) {
+  const payload = JSON.stringify({ t: 'card', v: 1, ...fields });
+  await scanImage(page, await createQrImage(payload));
+}
+
+function waitForToastToHide(page, message) {
+  return page.getByText(message).waitFor({ state: 'hidden' });
+}
+
+export async function captureMyCard(capture) {
+  const page = await openSwapCards({ sampleCount: 8, deviceScaleFactor: 2 });
+  await capture(page, 'no-card');
+  await press(page, 'Create my card');
+  await press(page, 'Save');
+  await capture(page, 'form-error');
+  await fillMyCard(page, {
+    name: 'Mei Lin',
+    note: 'Design team',
+    photoFile: await createPortraitFile(page, 'Mei Lin'),
+  });
+  await capture(page, 'form');
+  await press(page, 'Save');
+  await waitForToastToHide(page, 'Saved your card');
+  const codeImage = await captureMyCardCode(page);
+  await capture(page, 'my-card');
+  await press(page, /^Include my photo/);
+  await capture(page, 'photo-left-out');
+
+  await press(page, 'Scan');
+  await scanImage(page, codeImage);
+  await getControl(page, 'Save').waitFor();
+  await capture(page, 'preview');
+  await press(page, 'Save');
+  await scanPayload(page, { n: 'Mei Lin', o: 'Leads research in Taipei' });
+  await waitForText(page, 'Same person?');
+  await capture(page, 'same-name');
+  await press(page, 'Add as another person');
+  await scanPayload(page, { n: 'mei lin', o: 'Finance' });
+  await waitForText(page, 'Compare with');
+  await capture(page, 'several-namesakes');
+  await press(page, 'Close');
+
+  await press(page, 'My card');
+  await press(page, /^Include my photo/);
+  await press(page, 'Edit my card');
+  await typeText(page, 'Name', LONG_NAME);
+  await typeText(page, 'Note', '🚲'.repeat(140));
+  await press(page, 'Save');
+  await waitForToastToHide(page, 'Saved your card');
+  await capture(page, 'long-card');
+}
+
+export async function captureScanner(capture) {
+  const page = await openSwapCards();
+  await press(page, 'Scan');
+  await press(page, 'Turn torch on');
+  await capture(page, 'scanner');
+  await scanImage(page, await createQrImage('Lunch is at noon'));
+  await waitForText(page, 'Not a card from this app');
+  await capture(page, 'invalid-code');
+  await scanPayload(page, { n: LONG_NAME, o: LONG_NOTE, p: 'corrupt' });
+  await getControl(page, 'Save').waitFor();
+  await capture(page, 'long-preview');
+  await press(page, 'Cancel');
+  await scanPayload(page, { v: 2 });
+  await waitForText(page, 'Update Namewell to read this code');
+  await capture(page, 'newer-version');
+  await waitForToastToHide(page, 'Update Namewell to read this code');
+  await setConditions(page, { isCameraMissing: true });
+  await capture(page, 'no-camera');
+  await setConditions(page, { arePermissionsDenied: true });
+  await capture(page, 'denied');
+}
