@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { press, renderApp, restartApp, typeText } from '../renderApp';
-import { getDisplayedPayload, openEvents, openScanner, scanCode } from '../swap';
+import {
+  getDisplayedPayload,
+  openEvents,
+  openScanner,
+  scanCode,
+} from '../swap';
 
 async function showCardOnPhoneA() {
   await renderApp();

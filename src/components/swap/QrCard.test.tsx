@@ -9,13 +9,21 @@ import { QrCard } from './QrCard';
 test.each([
   ['the shortest card', encodeCardPayload({ name: 'A', note: '' })],
   // Digits take the fewest modules per byte.
-  ['a card of digits', encodeCardPayload({ name: '7'.repeat(80), note: '7'.repeat(140) })],
+  [
+    'a card of digits',
+    encodeCardPayload({ name: '7'.repeat(80), note: '7'.repeat(140) }),
+  ],
   [
     'a card with a photo',
-    encodeCardPayload({ name: '林美', note: '' }, createJpegBase64({ scanByteCount: 1450 })),
+    encodeCardPayload(
+      { name: '林美', note: '' },
+      createJpegBase64({ scanByteCount: 1450 }),
+    ),
   ],
 ])('%s has a margin of at least four modules', (_, payload) => {
   render(<QrCard title="" subtitle="" codeLabel="Code" payload={payload} />);
   const moduleSide = screen.UNSAFE_getByType(Path).props.strokeWidth;
-  expect(screen.UNSAFE_getByType(QRCode).props.quietZone).toBeGreaterThanOrEqual(4 * moduleSide);
+  expect(
+    screen.UNSAFE_getByType(QRCode).props.quietZone,
+  ).toBeGreaterThanOrEqual(4 * moduleSide);
 });

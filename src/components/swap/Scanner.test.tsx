@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { flushUpdates, press, renderApp } from '../../../test/renderApp';
 import { OFFSITE, openScanner, scanCode } from '../../../test/swap';
-import { encodeCardPayload, encodeEventPayload, REPEAT_TIMEOUT_MS } from '../../domain/qr';
+import {
+  encodeCardPayload,
+  encodeEventPayload,
+  REPEAT_TIMEOUT_MS,
+} from '../../domain/qr';
 
 const MEI_CARD = encodeCardPayload({ name: 'Mei Lin', note: '' });
 
@@ -78,7 +82,9 @@ test('an event code joins the event without leaving the swap screen', async () =
   await renderScanner();
   await scanCode(encodeEventPayload(OFFSITE));
   await press('Join');
-  expect(screen.getByLabelText('Offsite, People you scan are saved here')).toBeVisible();
+  expect(
+    screen.getByLabelText('Offsite, People you scan are saved here'),
+  ).toBeVisible();
   expect(getScanner().props.isActive).toBe(true);
 });
 
@@ -116,7 +122,10 @@ test('the camera starts on returning from Settings with access', async () => {
 
 test('a refusal that later reads as undetermined is not asked again', async () => {
   const services = await renderScanner('denied');
-  Object.assign(services.qrScanner.permission, { status: 'undetermined', answer: 'granted' });
+  Object.assign(services.qrScanner.permission, {
+    status: 'undetermined',
+    answer: 'granted',
+  });
   await enterForeground(services);
   expect(screen.getByText('Camera access is off')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import type { ScannerViewProps } from '../../services/qrScanner';
 import { fixedColors, radii, spacing } from '../../theme/tokens';
 import { IconButton, Text } from '../ui';
 
-const MIN_HEIGHT = 240;
+const MIN_HEIGHT = 320;
 
 interface Props extends Pick<
   ScannerViewProps,
@@ -44,7 +44,7 @@ export function Viewfinder({
         isTorchOn={isTorchOn}
         onStart={camera => setHasTorch(camera.hasTorch)}
       />
-      <View style={styles.targetArea}>
+      <View style={[StyleSheet.absoluteFill, styles.targetArea]}>
         <View style={styles.target}>
           <View style={[styles.corner, styles.topLeft]} />
           <View style={[styles.corner, styles.topRight]} />
@@ -82,17 +82,11 @@ const styles = StyleSheet.create({
   },
   centered: { justifyContent: 'center' },
   targetArea: {
-    flex: 1,
+    alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.lg,
     pointerEvents: 'none',
   },
-  target: {
-    width: '100%',
-    maxHeight: '100%',
-    aspectRatio: 1,
-    alignSelf: 'center',
-  },
+  target: { width: '84%', height: '54%' },
   corner: {
     position: 'absolute',
     width: spacing.xxl,
@@ -110,7 +104,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
     backgroundColor: fixedColors.scrim,
   },
   hint: { flex: 1, padding: spacing.sm },

@@ -13,11 +13,21 @@ test.each([
 });
 
 test('of two events in the window, the most recently joined is active', () => {
-  const laterEvent = { date: '2027-03-13', joinedAt: '2027-03-02T12:00:00.000Z' };
-  expect(findActiveEvent([laterEvent, EVENT], new Date(2027, 2, 14))).toBe(laterEvent);
+  const laterEvent = {
+    date: '2027-03-13',
+    joinedAt: '2027-03-02T12:00:00.000Z',
+  };
+  expect(findActiveEvent([laterEvent, EVENT], new Date(2027, 2, 14))).toBe(
+    laterEvent,
+  );
 });
 
 test('joining a distant event leaves the current one active', () => {
-  const distantEvent = { date: '2027-06-01', joinedAt: '2027-03-14T12:00:00.000Z' };
-  expect(findActiveEvent([EVENT, distantEvent], new Date(2027, 2, 14))).toBe(EVENT);
+  const distantEvent = {
+    date: '2027-06-01',
+    joinedAt: '2027-03-14T12:00:00.000Z',
+  };
+  expect(findActiveEvent([EVENT, distantEvent], new Date(2027, 2, 14))).toBe(
+    EVENT,
+  );
 });

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { createEventCode, findEventCodeIssue, normalizeEventCode } from './eventCode';
+import {
+  createEventCode,
+  findEventCodeIssue,
+  normalizeEventCode,
+} from './eventCode';
 
 test('a generated code has 8 characters and no 0, O, 1 or I', () => {
   fc.assert(
@@ -10,12 +14,15 @@ test('a generated code has 8 characters and no 0, O, 1 or I', () => {
   );
 });
 
-test.each(['k7q2m9xa', ' K7Q2 M9XA\n', 'K7Q2-M9XA', 'k7q2–m9xa', 'Ｋ７ｑ２－Ｍ９\u3000ＸＡ'])(
-  '%j normalises to K7Q2M9XA',
-  text => {
-    expect(normalizeEventCode(text)).toBe('K7Q2M9XA');
-  },
-);
+test.each([
+  'k7q2m9xa',
+  ' K7Q2 M9XA\n',
+  'K7Q2-M9XA',
+  'k7q2–m9xa',
+  'Ｋ７ｑ２－Ｍ９\u3000ＸＡ',
+])('%j normalises to K7Q2M9XA', text => {
+  expect(normalizeEventCode(text)).toBe('K7Q2M9XA');
+});
 
 test.each([
   ['K7Q2M9XA', undefined],

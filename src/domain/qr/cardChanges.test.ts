@@ -1,7 +1,9 @@
 import { listCardChanges } from '.';
 
 test('an empty field is added and a filled one replaced', () => {
-  expect(listCardChanges({ note: 'Old' }, { photo: 'new.jpg', note: 'New' })).toEqual([
+  expect(
+    listCardChanges({ note: 'Old' }, { photo: 'new.jpg', note: 'New' }),
+  ).toEqual([
     { field: 'photo', kind: 'add' },
     { field: 'note', kind: 'replace' },
   ]);

@@ -1,4 +1,8 @@
-import { createJpegBase64, createSegment, JPEG_MARKERS } from '../../../test/jpeg';
+import {
+  createJpegBase64,
+  createSegment,
+  JPEG_MARKERS,
+} from '../../../test/jpeg';
 import {
   countUtf8Bytes,
   encodeCardPayload,
@@ -16,7 +20,12 @@ test("a card has exactly the specification's fields", () => {
 });
 
 test("an event has exactly the specification's fields", () => {
-  const event = { id: 'e1', code: 'K7Q2M9XA', name: 'Spring Offsite', date: '2025-04-12' };
+  const event = {
+    id: 'e1',
+    code: 'K7Q2M9XA',
+    name: 'Spring Offsite',
+    date: '2025-04-12',
+  };
   expect(encodeEventPayload(event)).toBe(
     '{"t":"event","v":1,"c":"K7Q2M9XA","n":"Spring Offsite","d":"2025-04-12"}',
   );
@@ -34,13 +43,16 @@ test('the photo steps down from 96 px to the first side that fits', async () => 
   );
   const payload = await fitCardPayload(CARD, encodePhoto);
   expect(encodePhoto.mock.calls[0][0]).toBe(96);
-  expect(JSON.parse(payload).p).toBe(createJpegBase64({ width: 64, scanByteCount: 1280 }));
+  expect(JSON.parse(payload).p).toBe(
+    createJpegBase64({ width: 64, scanByteCount: 1280 }),
+  );
 });
 
 test('the limit is 2,048 UTF-8 bytes, inclusive', async () => {
   const photo = createJpegBase64({ scanByteCount: 1400 });
   const card = { name: '林美玲', note: '' };
-  const spareByteCount = 2048 - Buffer.byteLength(encodeCardPayload(card, photo));
+  const spareByteCount =
+    2048 - Buffer.byteLength(encodeCardPayload(card, photo));
   const fitNote = length =>
     fitCardPayload({ ...card, note: 'a'.repeat(length) }, async () => photo);
   expect(await fitNote(spareByteCount)).toBeDefined();
@@ -49,6 +61,8 @@ test('the limit is 2,048 UTF-8 bytes, inclusive', async () => {
 
 test("an encoder's ICC profile does not count against the limit", async () => {
   const extraSegments = [createSegment(JPEG_MARKERS.icc, Array(3000).fill(0))];
-  const payload = await fitCardPayload(CARD, async () => createJpegBase64({ extraSegments }));
+  const payload = await fitCardPayload(CARD, async () =>
+    createJpegBase64({ extraSegments }),
+  );
   expect(JSON.parse(payload).p).toBe(createJpegBase64());
 });

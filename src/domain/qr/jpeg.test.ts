@@ -39,12 +39,19 @@ test('no truncated file has a size', () => {
 test('stripping removes EXIF, ICC and comment segments and nothing else', () => {
   const table = createSegment(0xdb, [1, 2, 3]);
   const metadataSegment = fc
-    .tuple(fc.constantFrom(JPEG_MARKERS.exif, JPEG_MARKERS.icc, 0xed, 0xfe), fc.uint8Array())
+    .tuple(
+      fc.constantFrom(JPEG_MARKERS.exif, JPEG_MARKERS.icc, 0xed, 0xfe),
+      fc.uint8Array(),
+    )
     .map(([marker, content]) => createSegment(marker, content));
   fc.assert(
     fc.property(fc.array(metadataSegment), metadata => {
-      const jpeg = createJpeg({ extraSegments: [...metadata, table, ...metadata] });
-      expect(stripJpegMetadata(jpeg)).toEqual(createJpeg({ extraSegments: [table] }));
+      const jpeg = createJpeg({
+        extraSegments: [...metadata, table, ...metadata],
+      });
+      expect(stripJpegMetadata(jpeg)).toEqual(
+        createJpeg({ extraSegments: [table] }),
+      );
     }),
     { seed: 1 },
   );

@@ -10,7 +10,13 @@ import {
 } from '.';
 
 const CARD = { t: 'card', v: 1, n: 'Mei Lin', o: 'Design team' };
-const EVENT = { t: 'event', v: 1, c: 'K7Q2M9XA', n: 'Spring Offsite', d: '2025-04-12' };
+const EVENT = {
+  t: 'event',
+  v: 1,
+  c: 'K7Q2M9XA',
+  n: 'Spring Offsite',
+  d: '2025-04-12',
+};
 
 const validCard = fc
   .record({
@@ -45,7 +51,11 @@ test('every valid event survives a round trip', () => {
     code: fc.uint8Array({ minLength: 8 }).map(createEventCode),
     name: validCard.map(card => card.name),
     date: fc
-      .date({ min: new Date(0), max: new Date('2100-01-01'), noInvalidDate: true })
+      .date({
+        min: new Date(0),
+        max: new Date('2100-01-01'),
+        noInvalidDate: true,
+      })
       .map(time => time.toISOString().slice(0, 10)),
   });
   fc.assert(
@@ -71,9 +81,14 @@ test('arbitrary text and JSON are invalid', () => {
 test('an arbitrary value in any field never throws', () => {
   const key = fc.constantFrom('t', 'v', 'n', 'p', 'o', 'c', 'd');
   fc.assert(
-    fc.property(fc.constantFrom(CARD, EVENT), key, fc.jsonValue(), (payload, name, value) => {
-      expect(() => parseFields({ ...payload, [name]: value })).not.toThrow();
-    }),
+    fc.property(
+      fc.constantFrom(CARD, EVENT),
+      key,
+      fc.jsonValue(),
+      (payload, name, value) => {
+        expect(() => parseFields({ ...payload, [name]: value })).not.toThrow();
+      },
+    ),
     { seed: 1, numRuns: 500 },
   );
 });
@@ -84,7 +99,9 @@ test('a photo with any byte changed still gives the card', () => {
     fc.property(byteIndex, fc.nat(255), (index, value) => {
       const jpeg = createJpeg();
       jpeg[index] = value;
-      expect(parseFields({ ...CARD, p: fromUint8Array(jpeg) }).card.name).toBe('Mei Lin');
+      expect(parseFields({ ...CARD, p: fromUint8Array(jpeg) }).card.name).toBe(
+        'Mei Lin',
+      );
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -30,7 +30,7 @@ export const swap = {
   },
   event: {
     savedHere: 'People you scan are saved here',
-    noneHint: 'Tap to group the people you scan',
+    noneHint: 'Group the people you scan',
   },
   scanner: {
     hint: "Point the camera at someone's card",

@@ -29,7 +29,7 @@ export const swap: Translation<typeof english> = {
   },
   event: {
     savedHere: '扫到的人会保存在这里',
-    noneHint: '轻点即可把扫到的人归入活动',
+    noneHint: '把扫到的人归入活动',
   },
   scanner: {
     hint: '将相机对准对方的名片',

@@ -29,7 +29,7 @@ export const swap: Translation<typeof english> = {
   },
   event: {
     savedHere: '掃到的人會儲存在這裡',
-    noneHint: '點一下即可把掃到的人歸入活動',
+    noneHint: '把掃到的人歸入活動',
   },
   scanner: {
     hint: '將相機對準對方的名片',

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { readStoredPeople, seedPerson } from '../../../test/context';
-import { press, pressInDialog, renderApp, typeText } from '../../../test/renderApp';
+import {
+  press,
+  pressInDialog,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
 import { OFFSITE, openEvents } from '../../../test/swap';
 import { joinEvent } from '../../usecases/events/joinEvent';
 

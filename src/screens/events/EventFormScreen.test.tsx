@@ -13,7 +13,11 @@ async function fillForm() {
 test('creating an event shows its QR code with the chosen local date', async () => {
   await fillForm();
   await press('Date, 11 Jan 2027');
-  fireEvent(screen.getByTestId('dateTimePicker'), 'change', new Date(2027, 3, 12, 23, 30));
+  fireEvent(
+    screen.getByTestId('dateTimePicker'),
+    'change',
+    new Date(2027, 3, 12, 23, 30),
+  );
   await press('Create');
   expect(JSON.parse(getDisplayedPayload())).toEqual({
     t: 'event',
@@ -29,7 +33,9 @@ test('a created event is listed with its date and people count', async () => {
   await press('Create');
   await press('Done');
   await press('Back');
-  expect(screen.getByLabelText('Spring Offsite, 11 Jan 2027 · 0 people, Active')).toBeVisible();
+  expect(
+    screen.getByLabelText('Spring Offsite, 11 Jan 2027 · 0 people, Active'),
+  ).toBeVisible();
 });
 
 test('a failed write keeps the name', async () => {

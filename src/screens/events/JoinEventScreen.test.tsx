@@ -20,9 +20,16 @@ async function joinByCode(text) {
 test('a typed code joins "Event CODE", dated today', async () => {
   const services = await openJoinEvent();
   await joinByCode(' ｋ7q2-m9xa');
-  expect([...(await readStoredTables(services)).events.values()]).toMatchObject([
-    { code: 'K7Q2M9XA', name: 'Event K7Q2M9XA', date: '2027-01-11', isProvisional: true },
-  ]);
+  expect([...(await readStoredTables(services)).events.values()]).toMatchObject(
+    [
+      {
+        code: 'K7Q2M9XA',
+        name: 'Event K7Q2M9XA',
+        date: '2027-01-11',
+        isProvisional: true,
+      },
+    ],
+  );
 });
 
 test.each([

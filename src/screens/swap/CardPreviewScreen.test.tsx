@@ -45,13 +45,16 @@ describe('a new name', () => {
   });
 
   test('an event two days old is not offered', async () => {
-    await scanCard(context => joinEvent(context, { ...OFFSITE, date: '2027-01-09' }));
+    await scanCard(context =>
+      joinEvent(context, { ...OFFSITE, date: '2027-01-09' }),
+    );
     expect(screen.getByLabelText('Event, No event')).toBeVisible();
   });
 
   test('an oversized photo never reaches the decoder', async () => {
     const services = await scanCard(
-      context => jest.spyOn(context.services.imageProcessor, 'createUprightImage'),
+      context =>
+        jest.spyOn(context.services.imageProcessor, 'createUprightImage'),
       createJpegBase64({ width: 30000 }),
     );
     expect(screen.getByText(/photo couldn't be read/)).toBeVisible();
@@ -79,12 +82,17 @@ describe('a new name', () => {
 });
 
 describe('a name that is already saved', () => {
-  const seedEmptyNamesake = context => seedPerson(context, { name: 'mei lin' }, { box: 4 });
+  const seedEmptyNamesake = context =>
+    seedPerson(context, { name: 'mei lin' }, { box: 4 });
 
   async function scanOverFullNamesake() {
     let person;
     const services = await scanCard(async context => {
-      const pastEvent = { code: 'B4NDW2RK', name: 'Summit', date: '2026-05-01' };
+      const pastEvent = {
+        code: 'B4NDW2RK',
+        name: 'Summit',
+        date: '2026-05-01',
+      };
       person = await seedPerson(context, {
         name: 'Mei Lin',
         note: 'Two greyhounds',
@@ -136,7 +144,11 @@ describe('a name that is already saved', () => {
     await press('Replace the note');
     await press('Update saved person');
     expect(await readStoredPeople(services)).toMatchObject([
-      { note: 'Design team', photoFileName: person.photoFileName, eventId: person.eventId },
+      {
+        note: 'Design team',
+        photoFileName: person.photoFileName,
+        eventId: person.eventId,
+      },
     ]);
   });
 
@@ -156,6 +168,8 @@ describe('a name that is already saved', () => {
     await press('Mei Lin, Legal');
     await press('Update saved person');
     const people = await readStoredPeople(services);
-    expect(people.filter(person => person.photoFileName)).toMatchObject([{ note: 'Legal' }]);
+    expect(people.filter(person => person.photoFileName)).toMatchObject([
+      { note: 'Legal' },
+    ]);
   });
 });

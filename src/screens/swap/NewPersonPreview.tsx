@@ -6,12 +6,13 @@ import { EventChip } from '../../components/events/EventChip';
 import {
   Avatar,
   Button,
+  Card,
   Header,
   Notice,
   Screen,
   Text,
 } from '../../components/ui';
-import { spacing } from '../../theme/tokens';
+import { fixedColors, radii, spacing } from '../../theme/tokens';
 import type { CardDraft } from './useCardDraft';
 
 /** Larger than this, a photo of 96 pixels looks blurred. */
@@ -45,39 +46,52 @@ export function NewPersonPreview({
         </View>
       }
     >
-      <View style={styles.card}>
-        <Avatar
-          name={draft.name}
-          uri={draft.photoUri}
-          size={PHOTO_SIDE}
-          shape="square"
-        />
-        <Text role="heading" preset="display" isCentered style={styles.name}>
-          {draft.name}
-        </Text>
-        {draft.note ? (
-          <Text color="muted" isCentered style={styles.note}>
-            {draft.note}
+      <View style={styles.content}>
+        {draft.isPhotoDropped && (
+          <Notice tone="slipping" message={t('swap.preview.photoDropped')} />
+        )}
+        <Card style={styles.card}>
+          <View style={styles.band} />
+          <View style={styles.photoFrame}>
+            <Avatar
+              name={draft.name}
+              uri={draft.photoUri}
+              size={PHOTO_SIDE}
+              shape="square"
+            />
+          </View>
+          <Text role="heading" preset="title" isCentered style={styles.text}>
+            {draft.name}
           </Text>
-        ) : null}
-        <EventChip eventId={draft.eventId} onChange={draft.setEventId} />
+          {draft.note ? (
+            <Text color="muted" isCentered style={styles.text}>
+              {draft.note}
+            </Text>
+          ) : null}
+          <EventChip eventId={draft.eventId} onChange={draft.setEventId} />
+        </Card>
       </View>
-      {draft.isPhotoDropped && (
-        <Notice tone="slipping" message={t('swap.preview.photoDropped')} />
-      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+  card: { alignItems: 'center', paddingTop: spacing.xl },
+  band: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: spacing.xl + PHOTO_SIDE / 2,
+    backgroundColor: fixedColors.brand,
   },
-  name: { alignSelf: 'stretch', marginTop: spacing.sm },
-  note: { alignSelf: 'stretch' },
+  photoFrame: {
+    padding: spacing.xs,
+    borderRadius: radii.xl,
+    backgroundColor: fixedColors.white,
+  },
+  text: { alignSelf: 'stretch' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });

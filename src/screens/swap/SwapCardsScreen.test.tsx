@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createPhotoUri, seedPerson } from '../../../test/context';
-import { press, renderApp, restartApp, typeText } from '../../../test/renderApp';
+import {
+  press,
+  renderApp,
+  restartApp,
+  typeText,
+} from '../../../test/renderApp';
 import { getDisplayedPayload, OFFSITE, scanCode } from '../../../test/swap';
 import { encodeCardPayload } from '../../domain/qr';
 import { joinEvent } from '../../usecases/events/joinEvent';
@@ -68,12 +73,15 @@ test('a note of 141 characters is refused', async () => {
   expect(screen.getByText('Use 140 characters or fewer')).toBeVisible();
 });
 
-test.each(['Scan', 'Edit my card', 'Close'])('the wake lock is released by %s', async label => {
-  const { screenWakeLock } = await showMyCard();
-  expect(screenWakeLock.lockCount).toBe(1);
-  await press(label);
-  expect(screenWakeLock.lockCount).toBe(0);
-});
+test.each(['Scan', 'Edit my card', 'Close'])(
+  'the wake lock is released by %s',
+  async label => {
+    const { screenWakeLock } = await showMyCard();
+    expect(screenWakeLock.lockCount).toBe(1);
+    await press(label);
+    expect(screenWakeLock.lockCount).toBe(0);
+  },
+);
 
 test('showing the card does not ask for the camera', async () => {
   const services = await showMyCard();
@@ -81,7 +89,9 @@ test('showing the card does not ask for the camera', async () => {
 });
 
 test('an event chosen on the screen applies to scanned cards', async () => {
-  await showMyCard(context => joinEvent(context, { ...OFFSITE, date: '2026-05-01' }));
+  await showMyCard(context =>
+    joinEvent(context, { ...OFFSITE, date: '2026-05-01' }),
+  );
   await press('Scan');
   await press(/^No event/);
   await press('Offsite, 1 May 2026');

@@ -40,7 +40,11 @@ test('overlapping joins of one code store one event', async () => {
 
 test('joining an event again makes it the active one', async () => {
   const context = await launchContext();
-  for (const invitation of [SCANNED, { ...SCANNED, code: 'B4NDW2RK' }, SCANNED]) {
+  for (const invitation of [
+    SCANNED,
+    { ...SCANNED, code: 'B4NDW2RK' },
+    SCANNED,
+  ]) {
     context.services.clock.advanceTime(1000);
     await joinEvent(context, invitation);
   }

@@ -71,10 +71,20 @@ export async function captureMyCard(capture) {
   await press(page, /^Include my photo/);
   await press(page, 'Edit my card');
   await typeText(page, 'Name', LONG_NAME);
-  await typeText(page, 'Note', '🚲'.repeat(140));
+  await typeText(page, 'Note', LONG_NOTE);
   await press(page, 'Save');
   await waitForToastToHide(page, 'Saved your card');
   await capture(page, 'long-card');
+
+  // Simulates an encoder whose smallest output exceeds the payload limit.
+  await page.evaluate(
+    "window.preview.services.imageProcessor.encodeThumbnail = async () => 'A'.repeat(2048)",
+  );
+  await press(page, 'Edit my card');
+  await typeText(page, 'Name', 'Mei Lin');
+  await press(page, 'Save');
+  await waitForToastToHide(page, 'Saved your card');
+  await capture(page, 'photo-too-large');
 }
 
 export async function captureScanner(capture) {
