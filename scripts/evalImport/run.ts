@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { evaluateLayout, type LayoutResult } from './evaluate';
 import { DEVELOPMENT_FAMILIES } from './layouts/developmentFamilies';
+import { HELD_OUT_FAMILIES } from './layouts/heldOutFamilies';
 import { computeF1 } from './metrics';
 import { generateSamples, readSamples } from './samples';
 import type { LayoutSamples } from './types';
@@ -57,4 +58,8 @@ if (dataDirectory !== undefined) {
 printReport(
   'Generated: development',
   generateSamples(DEVELOPMENT_FAMILIES, SAMPLES_PER_FAMILY),
+);
+printReport(
+  'Generated: held out',
+  generateSamples(HELD_OUT_FAMILIES, SAMPLES_PER_FAMILY),
 );

@@ -1,6 +1,6 @@
 import type { Random } from '../random';
 
-function splitList(text: string): string[] {
+export function splitList(text: string): string[] {
   return text.split(/,\s*/);
 }
 

@@ -13,6 +13,7 @@ const createParticipant = addSuffixes(0.25, [
 export function drawVideoGallery(
   align: Alignment,
   cameraRate: number,
+  createPerson = createParticipant,
 ): DrawContent {
   return (canvas, area) => {
     const { random } = canvas;
@@ -25,7 +26,7 @@ export function drawVideoGallery(
       const emptyCount = Math.max((rowIndex + 1) * columnCount - count, 0);
       const x = area.left + ((index % columnCount) + emptyCount / 2) * width;
       const tile = { x, y: area.top + rowIndex * height, width, height };
-      const person = createParticipant(random);
+      const person = createPerson(random);
       const hasCamera = random.getBoolean(cameraRate);
       if (!hasCamera) {
         canvas.drawInitials(person, tile);
