@@ -22,6 +22,7 @@ import {
 import {
   onDesktop,
   onPhone,
+  scrollContent,
   type DrawContent,
   type LayoutFamily,
 } from './screen';
@@ -183,6 +184,11 @@ export const DEVELOPMENT_FAMILIES: Record<string, LayoutFamily> = {
       count: [14, 36],
       photoAspectRatio: 1.3,
     }),
+  ),
+  'scrolled-grid': scrollContent(
+    onDesktop(
+      drawGrid({ count: [16, 28], columnCount: [4, 5], photoAspectRatio: 1.2 }),
+    ),
   ),
   'name-above-photo': onDesktop(drawGrid({ side: 'above' })),
   'single-profile': onPhone(

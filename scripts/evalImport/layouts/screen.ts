@@ -1,3 +1,4 @@
+import type { Rectangle } from '../../../src/domain/geometry';
 import type { Random } from '../random';
 import type { AnnotatedRoster } from '../types';
 import { Canvas } from './Canvas';
@@ -91,5 +92,33 @@ export function onDesktop(drawContent: DrawContent): LayoutFamily {
     });
     canvas.drawText('Terms Apply', left, bottom + 70, { size: 12 });
     return canvas.toRoster();
+  };
+}
+
+/** Crops the top and the bottom of the screen, as scrolling does. Each name must be alone on one line. */
+export function scrollContent(createRoster: LayoutFamily): LayoutFamily {
+  return random => {
+    const roster = createRoster(random);
+    const top = roster.height * random.getFloat(0.15, 0.3);
+    const bottom = roster.height * random.getFloat(0.7, 0.9);
+    const isVisible = (box: Rectangle): boolean =>
+      box.y >= top && box.y + box.height <= bottom;
+    const moveUp = (box: Rectangle): Rectangle => ({ ...box, y: box.y - top });
+    const faces = roster.faces.filter(isVisible);
+    const lines = roster.lines.filter(line => isVisible(line.box));
+    return {
+      width: roster.width,
+      height: bottom - top,
+      faces: faces.map(moveUp),
+      lines: lines.map(({ text, box }) => ({ text, box: moveUp(box) })),
+      expected: roster.expected
+        .filter(({ name }) => lines.some(line => line.text === name))
+        .map(({ name, faceIndex }) => {
+          const visibleIndex = faces.findIndex(
+            face => face === roster.faces[faceIndex ?? -1],
+          );
+          return { name, faceIndex: visibleIndex === -1 ? null : visibleIndex };
+        }),
+    };
   };
 }

@@ -1,7 +1,9 @@
 import { MAX_NAME_LENGTH } from '../limits';
-import { findNameParts } from './layout/nameParts';
+
 import { findNote } from './layout/notes';
 import { compareByPosition } from './layout/regions';
+import { joinSplitNames } from './layout/splitNames';
+import { joinWrappedNames } from './layout/wrappedNames';
 import { getMedian, isMajority } from './statistics';
 import { parseName, startsWithFamilyName } from './text/parseName';
 import type { Entry, Face, Line, RosterRow } from './types';
@@ -27,7 +29,7 @@ export function buildNamedRows(
   lines: readonly Line[],
 ): PositionedRow[] {
   const names = entries.map(entry => entry.line).sort(compareByPosition);
-  const nameParts = findNameParts(names, lines);
+  const nameParts = joinSplitNames(names, lines) ?? joinWrappedNames(names);
   const nameLines = new Set([...nameParts.values()].flat());
   const isFamilyNameFirst = isMajority(
     names,
@@ -35,7 +37,10 @@ export function buildNamedRows(
   );
   return entries.map(({ face, line }) => {
     const parts = nameParts.get(line) ?? [line];
-    const { name, detail } = parseName(joinParts(parts), isFamilyNameFirst);
+    const { name, detail } =
+      parts.length > 1 || isFamilyNameFirst
+        ? parseName(joinParts(parts), isFamilyNameFirst)
+        : line;
     const note = detail || findNote(parts, lines, nameLines);
     const row = {
       name: (name || line.name).slice(0, MAX_NAME_LENGTH),

@@ -62,6 +62,6 @@ export interface Pair {
 export interface Entry {
   face: Face | null;
   line: Line;
-  /** From 0 to 1: how closely the face and the line follow the layout. */
-  fit?: number;
+  /** From 0 to 1: how strongly the position of a face marks the line as a name. */
+  faceSupport: number;
 }

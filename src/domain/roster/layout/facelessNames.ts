@@ -86,15 +86,18 @@ function keepConnected(
   maxDistance: number,
 ): Line[] {
   const isNextColumn = createColumnTest(template, names);
+  // A confirmed name may be off the grid: an indented reply, or a node of a chart.
+  const isNeighbour = (name: Line, line: Line): boolean =>
+    isSameRow(name, line)
+      ? isNextColumn(name, line) || (line.isConfirmed && isCaption(template))
+      : isSameColumn(name, line) ||
+        (line.isConfirmed && getHorizontalGap(name, line) === 0);
   const sorted = [...candidates].sort(compareByPosition);
   const connected = new Set(names);
   // Iteration also visits the lines that are added on the way.
   for (const name of connected) {
     for (const line of findNearY(sorted, name.centerY, maxDistance)) {
-      if (
-        isSameColumn(name, line) ||
-        (isSameRow(name, line) && isNextColumn(name, line))
-      ) {
+      if (!connected.has(line) && isNeighbour(name, line)) {
         connected.add(line);
       }
     }

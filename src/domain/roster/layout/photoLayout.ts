@@ -3,6 +3,7 @@ import type { Entry, Face, Line, Pair } from '../types';
 import { addFacelessNames } from './facelessNames';
 import { trimOuterRows } from './outerRows';
 import { findNearY, getRowPitches } from './regions';
+import { createPairedEntry, getProximity } from './scoring';
 import {
   applyTemplate,
   findTemplates,
@@ -16,7 +17,8 @@ import {
 
 const MIN_NAME_SCORE = 0.1;
 /** In face sizes. A face can be anywhere in a video tile. */
-const MAX_LOOSE_OFFSET_ERROR = 2.5;
+const MAX_CAPTION_OFFSET_ERROR = 2.5;
+const MAX_ROW_OFFSET_ERROR = 1.2;
 
 /** Pairs each face with the nearest of `names`, without crossing into another row. */
 function pairLoosely(
@@ -25,13 +27,16 @@ function pairLoosely(
   names: Line[],
 ): Pair[] {
   const radius = getMedian(getRowPitches(names)) / 2 || template.face.size;
+  const maxError = isCaption(template)
+    ? MAX_CAPTION_OFFSET_ERROR
+    : MAX_ROW_OFFSET_ERROR;
   return selectBestPairs(
     faces
       .flatMap(face =>
         findNearY(names, predictNameY(template, face), radius).map(line => ({
           face,
           line,
-          score: MAX_LOOSE_OFFSET_ERROR - getOffsetError(template, face, line),
+          score: maxError - getOffsetError(template, face, line),
         })),
       )
       .filter(pair => pair.score > 0),
@@ -56,9 +61,18 @@ function readEntries(
   );
   return names.map(line => {
     const face = facesByName.get(line);
-    return face
-      ? { line, face, fit: getFit(getOffsetError(template, face, line)) }
-      : { line, face: null };
+    if (face) {
+      // The square root makes the fit count less than the proximity.
+      const fit = Math.sqrt(getFit(getOffsetError(template, face, line)));
+      return createPairedEntry({ face, line }, fit);
+    }
+    // A face that has scrolled out of the image is no evidence against the template.
+    const isFaceCropped = line.top < template.line.top - template.face.top;
+    return {
+      line,
+      face: null,
+      faceSupport: isFaceCropped ? getProximity(template) : 0,
+    };
   });
 }
 

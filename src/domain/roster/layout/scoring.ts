@@ -6,19 +6,19 @@ import { getMedianFontSize } from './style';
 // The cost of a gap of one face size. Table columns can be far from the photo,
 // but captions are close to it.
 const HORIZONTAL_GAP_COST = 0.03;
-const DIAGONAL_GAP_COST = 0.25;
-const VERTICAL_GAP_COST = 0.4;
+const DIAGONAL_GAP_COST = 0.7;
+const VERTICAL_GAP_COST = 0.9;
 
 /** Priors for the less common positions of a name. */
-const ABOVE_FACE_FACTOR = 0.8;
+const ABOVE_FACE_FACTOR = 0.7;
 const LEFT_OF_FACE_FACTOR = 0.9;
-const BELOW_RIGHT_FACTOR = 0.7;
+const BELOW_RIGHT_FACTOR = 0.9;
 const INSIDE_BLOCK_FACTOR = 0.85;
 
 /** Distinguishes names from capitalised titles, companies and cities. */
 const CONFIRMED_FACTOR = 1.5;
 
-/** The weight of a name without a face; a face adds its proximity. */
+/** The weight of a name without a face; a face adds its support. */
 const FACELESS_WEIGHT = 0.25;
 
 function getSidePrior({ face, line }: Pair): number {
@@ -53,11 +53,19 @@ export function getDistinctNameScore(line: Line): number {
   );
 }
 
-function scoreEntry({ face, line, fit = 1 }: Entry): number {
+export function createFacelessEntry(line: Line): Entry {
+  return { line, face: null, faceSupport: 0 };
+}
+
+export function createPairedEntry({ face, line }: Pair, fit = 1): Entry {
+  return { line, face, faceSupport: fit * getProximity({ face, line }) };
+}
+
+function scoreEntry({ line, faceSupport }: Entry): number {
   return (
     getDistinctNameScore(line) *
     (line.blockIndex === 0 ? 1 : INSIDE_BLOCK_FACTOR) *
-    (FACELESS_WEIGHT + (face ? fit * getProximity({ face, line }) : 0))
+    (FACELESS_WEIGHT + faceSupport)
   );
 }
 

@@ -1,7 +1,7 @@
 import { getMean, sampleEvenly, sortByScore } from '../statistics';
 import type { Face, Line, Pair } from '../types';
 import { findNearY, getHorizontalGap, getVerticalGap } from './regions';
-import { getProximity, scoreEntries } from './scoring';
+import { createPairedEntry, getProximity, scoreEntries } from './scoring';
 import { getStyleSimilarity } from './style';
 
 /** One face and its name, as the pattern for all the others. */
@@ -21,12 +21,13 @@ const OFFSET_SCALE = 0.5;
 const MAX_OFFSET_ERROR = 1;
 
 /** A template that matches once is believed only this close to its face. */
-const MIN_SINGLE_PROXIMITY = 0.5;
+const MIN_SINGLE_PROXIMITY = 0.3;
 const MIN_MATCH_SCORE = 0.2;
 
 /** Tests whether the name is above or below its face, rather than beside it. */
 export function isCaption({ face, line }: Template): boolean {
-  return getVerticalGap(face, line) > 0 && line.left < face.right;
+  const minGap = line.left < face.right ? 0 : face.size / 4;
+  return getVerticalGap(face, line) > minGap;
 }
 
 /** Returns the y coordinate at which `template` expects the name of `face`. */
@@ -115,10 +116,9 @@ function proposeTemplates(face: Face, lines: readonly Line[]): Template[] {
         getHorizontalGap(face, line) <= maxDistance,
     )
     .map(line => ({ face, line }));
-  return sortByScore(templates, template => scoreEntries([template])).slice(
-    0,
-    SEED_LINE_COUNT,
-  );
+  return sortByScore(templates, template =>
+    scoreEntries([createPairedEntry(template)]),
+  ).slice(0, SEED_LINE_COUNT);
 }
 
 interface Trial {
@@ -135,7 +135,9 @@ function tryTemplate(
   const pairs = applyTemplate(template, faces, lines);
   const isPlausible =
     pairs.length > 1 || getProximity(template) >= MIN_SINGLE_PROXIMITY;
-  const score = scoreEntries(pairs) * getMean(pairs.map(pair => pair.score));
+  const score =
+    scoreEntries(pairs.map(pair => createPairedEntry(pair))) *
+    getMean(pairs.map(pair => pair.score));
   return { template, pairs, score: isPlausible ? score : 0 };
 }
 

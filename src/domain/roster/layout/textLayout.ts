@@ -10,11 +10,16 @@ import {
   FULL_NAME_HEADER,
   GIVEN_NAME_HEADER,
 } from '../text/vocabulary';
-import { isSingleWord } from '../text/words';
+
 import type { Entry, Line } from '../types';
 import { findColumns, findHeader } from './columns';
 import { compareByPosition, findNearY, getRowPitches } from './regions';
-import { getDistinctNameScore, scoreEntries } from './scoring';
+import {
+  createFacelessEntry,
+  getDistinctNameScore,
+  scoreEntries,
+} from './scoring';
+import { hasSingleWords, joinSplitNames } from './splitNames';
 import { getFontSimilarity, getMedianFontSize, SAME_FONT_RATIO } from './style';
 
 const MIN_NAME_SCORE = 0.3;
@@ -28,13 +33,15 @@ const MAX_REGULAR_GAP = 1.25;
 /** Lines with no confirmed name, where this many are expected, are another field. */
 const SIGNIFICANT_CONFIRMED_COUNT = 3.5;
 const NAME_HEADER_FACTOR = 3;
+/** Single words score low, but two columns of them are full names. */
+const SPLIT_NAME_FACTOR = 2;
 
 function getMeanScore(lines: readonly Line[]): number {
   return getMean(lines.map(line => line.nameScore / line.repeatCount));
 }
 
 function scoreNames(names: Line[]): number {
-  return scoreEntries(names.map(line => ({ line, face: null })));
+  return scoreEntries(names.map(createFacelessEntry));
 }
 
 /** Tests whether `lines`, taken together, are more names like `names`. */
@@ -102,19 +109,22 @@ function dropHeadings(names: Line[]): Line[] {
 interface NameColumn {
   names: Line[];
   hasNameHeader: boolean;
+  score: number;
 }
 
 function readColumn(column: Line[], lines: readonly Line[]): NameColumn {
-  const names = dropHeadings(keepTypicalLines(dropSubtitles(column)));
-  const header = findHeader(names, lines, [
+  const cells = dropHeadings(keepTypicalLines(dropSubtitles(column)));
+  const header = findHeader(cells, lines, [
     FULL_NAME_HEADER,
     GIVEN_NAME_HEADER,
     FAMILY_NAME_HEADER,
   ]);
-  return {
-    names: header ? names.filter(line => line.top > header.centerY) : names,
-    hasNameHeader: header !== undefined,
-  };
+  const names = cells.filter(line => !header || line.top > header.centerY);
+  const score =
+    scoreNames(names) *
+    (header ? NAME_HEADER_FACTOR : 1) *
+    (joinSplitNames(names, lines) ? SPLIT_NAME_FACTOR : 1);
+  return { names, hasNameHeader: header !== undefined, score };
 }
 
 /** Tests whether `other` continues the list of `main`, rather than being another field of its table. */
@@ -125,7 +135,8 @@ function continuesList(main: NameColumn, other: NameColumn): boolean {
       other.names,
       line => findNearY(main.names, line.centerY, line.fontSize / 2).length > 0,
     ) &&
-    !isMajority(other.names, line => isSingleWord(line.name)) &&
+    !hasSingleWords(main.names) &&
+    !hasSingleWords(other.names) &&
     arePeers(main.names, other.names) &&
     getMedianFontSize(main.names) >=
       SAME_FONT_RATIO * getMedianFontSize(other.names)
@@ -135,20 +146,17 @@ function continuesList(main: NameColumn, other: NameColumn): boolean {
 /** Reads the names from their alignment and style alone, without faces. */
 export function readTextLayout(lines: readonly Line[]): Entry[] {
   const columns = findColumns(lines)
+    .filter(column => column.length > 1)
     .map(column => readColumn(column, lines))
     .filter(
       ({ names }) =>
         getSum(names.map(getDistinctNameScore)) >= MIN_COLUMN_SCORE,
     );
-  const [main, ...others] = sortByScore(
-    columns,
-    ({ names, hasNameHeader }) =>
-      scoreNames(names) * (hasNameHeader ? NAME_HEADER_FACTOR : 1),
-  );
+  const [main, ...others] = sortByScore(columns, column => column.score);
   if (!main) {
     return [];
   }
   return [main, ...others.filter(other => continuesList(main, other))].flatMap(
-    ({ names }) => names.map(line => ({ line, face: null })),
+    ({ names }) => names.map(createFacelessEntry),
   );
 }

@@ -7,6 +7,7 @@ const PLAIN_WORDS = /^[A-Za-z]{2,}( [A-Za-z]{2,})*$/;
 
 const LIST_MARKER =
   /^(?:[([（#]?\d+(?:[.)\]）、:]\s*|\s+|(?=[\u3400-\u9fff]))|[a-z][.)] |[-–—•·*▪◦●○☐☑✓✔]\s*)/;
+const NAME_LABEL = /^(?:(?:full )?name|姓 ?名) ?[:：] ?/i;
 const BRACKETED_TEXT = /\s*[([（【][^)\]）】]*(?:[)\]）】]|$)/g;
 const PRONOUNS = /[\s,]+(?:she|he|they|ze|xe) ?\/ ?[a-z/]+/i;
 const DETAIL_SEPARATOR =
@@ -81,7 +82,10 @@ export function parseName(
   }
   const unmarked = text.replace(LIST_MARKER, '');
   const [head, detail] = splitDetail(
-    unmarked.replace(BRACKETED_TEXT, '').replace(PRONOUNS, ''),
+    unmarked
+      .replace(NAME_LABEL, '')
+      .replace(BRACKETED_TEXT, '')
+      .replace(PRONOUNS, ''),
   );
   const trimmed = head
     .replace(LEADING_SYMBOLS, '')

@@ -1,63 +1,14 @@
-import { getMean, getQuantile, isMajority } from '../statistics';
-import {
-  FAMILY_NAME_HEADER,
-  GIVEN_NAME_HEADER,
-  NAME_PARTICLES,
-} from '../text/vocabulary';
+import { getQuantile } from '../statistics';
+import { NAME_PARTICLES } from '../text/vocabulary';
 import { countNameWords, hasHanCharacter, isSingleWord } from '../text/words';
 import type { Line } from '../types';
-import { findAdjacentCell, findHeader } from './columns';
-
-import { getDistinctNameScore } from './scoring';
 import { getFontSimilarity, getMedianFontSize, SAME_FONT_RATIO } from './style';
 
-/** The lines that make up each name, in spoken order, by its first line. */
-export type NameParts = Map<Line, Line[]>;
-
 const MIN_PART_SCORE = 0.3;
-const MIN_COLUMN_SCORE = 0.45;
 const MIN_FONT_SIMILARITY = 0.6;
 const MAX_LINE_COUNT = 3;
 /** A layout has subtitles if more than this share of its names has a line below. */
 const MIN_SUBTITLE_SHARE = 0.3;
-
-/** Joins separate columns of given and family names. Returns null for any other layout. */
-function joinNameColumns(
-  names: Line[],
-  lines: readonly Line[],
-): NameParts | null {
-  if (!isMajority(names, line => isSingleWord(line.name))) {
-    return null;
-  }
-  const nameSet = new Set(names);
-  const hasHeader = (cells: Line[]): boolean =>
-    findHeader(cells, lines, [GIVEN_NAME_HEADER, FAMILY_NAME_HEADER]) !==
-    undefined;
-  for (const side of ['left', 'right'] as const) {
-    const neighbours = names.map(name => findAdjacentCell(name, lines, side));
-    const cells = neighbours.filter(
-      (cell): cell is Line => cell !== undefined && !nameSet.has(cell),
-    );
-    const isNameColumn = hasHeader(names)
-      ? hasHeader(cells)
-      : isMajority(cells, cell => isSingleWord(cell.name)) &&
-        getMean(cells.map(getDistinctNameScore)) >= MIN_COLUMN_SCORE;
-    if (isNameColumn && cells.length * 2 > names.length) {
-      const leftCells = side === 'left' ? cells : names;
-      const isFamilyNameLeft =
-        findHeader(leftCells, lines, [FAMILY_NAME_HEADER]) !== undefined;
-      const isCellFirst = (side === 'left') !== isFamilyNameLeft;
-      return new Map(
-        names.map((name, index) => {
-          const cell = neighbours[index];
-          const parts = cell && cell.nameScore > 0 ? [name, cell] : [name];
-          return [name, isCellFirst ? parts.reverse() : parts];
-        }),
-      );
-    }
-  }
-  return null;
-}
 
 /** Tests whether `line` reads as the start of a longer name. */
 function isIncomplete({ name, text }: Line): boolean {
@@ -102,8 +53,8 @@ function createWrapTest(names: Line[]): (line: Line, next: Line) => boolean {
     (isIncomplete(line) || isOverflow(line, next));
 }
 
-/** Joins each name with the lines onto which it wraps. */
-function joinWrappedLines(names: Line[]): NameParts {
+/** Returns the lines of each name: itself and those onto which it wraps. */
+export function joinWrappedNames(names: Line[]): Map<Line, Line[]> {
   const continuesName = createWrapTest(names);
   return new Map(
     names.map(name => {
@@ -120,12 +71,4 @@ function joinWrappedLines(names: Line[]): NameParts {
       return [name, parts];
     }),
   );
-}
-
-/** Finds the rest of each name that spans several lines or table cells. */
-export function findNameParts(
-  names: Line[],
-  lines: readonly Line[],
-): NameParts {
-  return joinNameColumns(names, lines) ?? joinWrappedLines(names);
 }
