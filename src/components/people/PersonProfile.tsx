@@ -31,14 +31,14 @@ export function PersonProfile({ person }: { person: Person }): ReactElement {
       <Text role="heading" preset="title" isCentered selectable>
         {person.name}
       </Text>
-      {person.pinyin ? (
-        <Text color="muted" isCentered>
-          {person.pinyin}
-        </Text>
-      ) : null}
       {person.altName ? (
         <Text preset="bodyStrong" color="muted" isCentered selectable>
           {person.altName}
+        </Text>
+      ) : null}
+      {person.pinyin ? (
+        <Text color="muted" isCentered>
+          {person.pinyin}
         </Text>
       ) : null}
       <View style={styles.groups}>

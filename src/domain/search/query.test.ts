@@ -9,6 +9,7 @@ describe.each([
   ['any Han character', { name: '刘静' }, ['刘', '静'], ['李', '静刘']],
   ['Traditional for Simplified', { name: '郑华' }, ['鄭華', '華'], []],
   ['Simplified for Traditional', { name: '葉詩婷' }, ['叶诗婷', '诗婷'], []],
+  ['a Taiwan variant', { name: 'Bo', note: '戴著眼鏡' }, ['戴着眼镜'], []],
   ['a Hong Kong variant', { name: '衞蘭' }, ['卫兰', '衛蘭'], []],
   [
     'a Chinese name typed with spaces',

@@ -1,6 +1,6 @@
 import { convertToSimplified } from './chinese';
 
-/** Lower-case letters that Unicode normalisation does not decompose. */
+/** Variants that neither Unicode normalisation nor script conversion unifies. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -13,6 +13,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ł: 'l',
   œ: 'oe',
   ς: 'σ',
+  著: '着',
 };
 const REPLACED_LETTERS = new RegExp(
   `[${Object.keys(LETTER_REPLACEMENTS).join('')}]`,

@@ -33,8 +33,7 @@ export const people = {
   filter: {
     tag: 'Tag {{tag}}',
     emptyBoxTitle: 'No one in this box',
-    emptyBoxMessage:
-      'Names start in box 1 and move up each time you remember them.',
+    emptyBoxMessage: 'Remembered names move up a box.',
   },
   selection: {
     start: 'Select people',

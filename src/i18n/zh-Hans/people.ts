@@ -21,7 +21,7 @@ export const people: Translation<typeof english> = {
   views: {
     all: '全部',
     events: '活动',
-    box: '按盒',
+    box: '按盒查看',
   },
   search: {
     label: '搜索人物',
@@ -35,7 +35,7 @@ export const people: Translation<typeof english> = {
   filter: {
     tag: '标签 {{tag}}',
     emptyBoxTitle: '这个盒里还没有人',
-    emptyBoxMessage: '名字从第 1 盒开始，每记住一次就升一盒。',
+    emptyBoxMessage: '每记住一次，名字就升一盒。',
   },
   selection: {
     start: '选择人物',

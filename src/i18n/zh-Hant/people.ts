@@ -21,7 +21,7 @@ export const people: Translation<typeof english> = {
   views: {
     all: '全部',
     events: '活動',
-    box: '依盒',
+    box: '依盒檢視',
   },
   search: {
     label: '搜尋人物',
@@ -35,7 +35,7 @@ export const people: Translation<typeof english> = {
   filter: {
     tag: '標籤 {{tag}}',
     emptyBoxTitle: '這個盒裡還沒有人',
-    emptyBoxMessage: '名字從第 1 盒開始，每記住一次就升一盒。',
+    emptyBoxMessage: '每記住一次，名字就升一盒。',
   },
   selection: {
     start: '選取人物',

@@ -104,3 +104,12 @@ test('a bar of the Practice chart opens its box each time', async () => {
   await press(/^Box 4/);
   expect(listShownNames()).toEqual(['Cy']);
 });
+
+test('a person added from a search within a tag is listed after saving', async () => {
+  await openList();
+  await press('Tag Period 3');
+  await typeText('Search people', 'Zara');
+  await press('Add “Zara”');
+  await press('Save');
+  expect(screen.getByText('Zara')).toBeVisible();
+});

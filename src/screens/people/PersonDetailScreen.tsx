@@ -24,6 +24,9 @@ import { spacing } from '../../theme/tokens';
 import { deletePeople } from '../../usecases/people/deletePeople';
 import { resetProgress } from '../../usecases/practice/resetProgress';
 
+/** The two buttons stack on a phone too narrow for both. */
+const MIN_ACTION_WIDTH = 160;
+
 export function PersonDetailScreen({
   navigation,
   route,
@@ -145,5 +148,5 @@ export function PersonDetailScreen({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, flexBasis: MIN_ACTION_WIDTH },
 });

@@ -125,3 +125,16 @@ export async function captureLongText(capture) {
   await press(page, /^Maria/);
   await capture(page, 'detail-long-text');
 }
+
+export async function captureDeletedPerson(capture) {
+  const page = await openList(3);
+  await press(page, /^Amara Okonjo/);
+  await press(page, 'Event, Spring Offsite');
+  await press(page, /^Amara Okonjo/);
+  await press(page, 'Delete');
+  await page.getByTestId('confirmDialog').getByLabel('Delete').click();
+  await waitForText(page, 'Deleted Amara Okonjo');
+  await press(page, 'Back');
+  await waitForText(page, 'This person was deleted');
+  await capture(page, 'detail-deleted');
+}
