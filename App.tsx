@@ -12,6 +12,8 @@ import { ToastProvider } from './src/context/ToastProvider';
 import { useAppState } from './src/hooks/useAppState';
 import { useLaunch } from './src/hooks/useLaunch';
 import { useReminderSync } from './src/hooks/useReminderSync';
+// A bare import, so that inline requires do not defer i18next's initialisation.
+import './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LaunchScreen } from './src/screens/launch/LaunchScreen';
 import { QuarantineDialog } from './src/screens/launch/QuarantineDialog';
