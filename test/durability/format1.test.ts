@@ -1,0 +1,45 @@
+import { TABLE_NAMES } from '../../src/repositories/tables';
+import { launchContext } from '../context';
+import { createFakeServices } from '../fakes';
+// Released data: never edit this fixture. A new format adds its own.
+import fixture from '../fixtures/format1.json';
+
+async function launchWithFixture() {
+  const services = createFakeServices();
+  Object.entries(fixture.rows).forEach(([key, value]) =>
+    services.keyValueStore.rows.set(key, JSON.stringify(value)),
+  );
+  fixture.photos.forEach(fileName =>
+    services.photoStore.photos.set(fileName, {}),
+  );
+  return launchContext(services);
+}
+
+function listFixtureRecords(table) {
+  return Object.entries(fixture.rows)
+    .filter(([key]) => key.startsWith(`${table}:`))
+    .map(([, record]) =>
+      table === 'people' ? { ...record, searchKey: expect.anything() } : record,
+    );
+}
+
+test.each(TABLE_NAMES.filter(table => table !== 'reviewLogs'))(
+  'format 1 %s open unchanged',
+  async table => {
+    const { store } = await launchWithFixture();
+    const records = [...store.getState()[table].values()];
+    expect(records).not.toEqual([]);
+    expect(records).toMatchObject(listFixtureRecords(table));
+  },
+);
+
+test('a format 1 review log opens unchanged', async () => {
+  const { repository } = await launchWithFixture();
+  const [log] = listFixtureRecords('reviewLogs');
+  expect(await repository.readReviewLog(log.itemId)).toEqual(log);
+});
+
+test('format 1 photos are kept', async () => {
+  const { services } = await launchWithFixture();
+  expect(await services.photoStore.listPhotos()).toEqual(fixture.photos);
+});
