@@ -11,3 +11,13 @@ export function getMemoryLevel(box: Box): MemoryLevel {
   }
   return box === 3 ? 'learning' : 'solid';
 }
+
+export function createBoxCounts(getCount: (box: Box) => number): BoxCounts {
+  return {
+    1: getCount(1),
+    2: getCount(2),
+    3: getCount(3),
+    4: getCount(4),
+    5: getCount(5),
+  };
+}

@@ -6,10 +6,11 @@ export const practice = {
     createPack: 'Create a pack',
   },
   home: {
+    dueCount: '{{count}} due',
     start: 'Start session',
     duration_one: 'About {{count}} minute',
     duration_other: 'About {{count}} minutes',
-    batchSize: '{{size}} at a time',
+    batchDuration: '{{size}} in about {{minutes}} minutes',
     nothingDue: 'Nothing due',
     caughtUp: 'All caught up; next due {{time}}',
   },
@@ -39,7 +40,7 @@ export const practice = {
   },
   upcoming: {
     title: 'Days ahead',
-    none: 'Nothing comes due in the next 7 days.',
+    none: 'Nothing comes due on these days.',
     total: '{{total}} coming up in the next 7 days',
   },
   session: {
@@ -83,6 +84,7 @@ export const practice = {
     faces: 'Faces to work on',
     items: 'Cards to work on',
     remaining: '{{count}} still due',
+    nextDue: 'Next due {{time}}',
     continue: 'Continue with the next {{size}}',
   },
 } as const;

@@ -9,9 +9,10 @@ export const practice: Translation<typeof english> = {
     createPack: '创建卡包',
   },
   home: {
+    dueCount: '待复习 {{count}}',
     start: '开始练习',
     duration_other: '约 {{count}} 分钟',
-    batchSize: '每轮 {{size}} 个',
+    batchDuration: '每轮 {{size}} 个，约 {{minutes}} 分钟',
     nothingDue: '暂无待复习',
     caughtUp: '已全部完成；下次复习：{{time}}',
   },
@@ -39,7 +40,7 @@ export const practice: Translation<typeof english> = {
   },
   upcoming: {
     title: '未来几天',
-    none: '未来 7 天没有新到期的内容。',
+    none: '这几天没有新到期的内容。',
     total: '未来 7 天有 {{total}} 个要复习',
   },
   session: {
@@ -81,6 +82,7 @@ export const practice: Translation<typeof english> = {
     faces: '需要多练的面孔',
     items: '需要多练的卡片',
     remaining: '还有 {{count}} 个待复习',
+    nextDue: '下次复习：{{time}}',
     continue: '继续练习 {{size}} 个',
   },
 };

@@ -9,9 +9,10 @@ export const practice: Translation<typeof english> = {
     createPack: '建立卡包',
   },
   home: {
+    dueCount: '待複習 {{count}}',
     start: '開始練習',
     duration_other: '約 {{count}} 分鐘',
-    batchSize: '每回 {{size}} 個',
+    batchDuration: '每回 {{size}} 個，約 {{minutes}} 分鐘',
     nothingDue: '目前沒有待複習',
     caughtUp: '已全部完成；下次複習：{{time}}',
   },
@@ -39,7 +40,7 @@ export const practice: Translation<typeof english> = {
   },
   upcoming: {
     title: '未來幾天',
-    none: '未來 7 天沒有新到期的內容。',
+    none: '這幾天沒有新到期的內容。',
     total: '未來 7 天有 {{total}} 個要複習',
   },
   session: {
@@ -81,6 +82,7 @@ export const practice: Translation<typeof english> = {
     faces: '需要多練的面孔',
     items: '需要多練的卡片',
     remaining: '還有 {{count}} 個待複習',
+    nextDue: '下次複習：{{time}}',
     continue: '繼續練習 {{size}} 個',
   },
 };

@@ -46,7 +46,7 @@ export function PracticeScreen({
     navigation.navigate('Session', { scope: featuredGroup.scope });
   return (
     <Screen header={header}>
-      {featuredGroup.summary.dueCount === 0 && nextDueAt ? (
+      {featuredGroup.dueCount === 0 && nextDueAt ? (
         <CaughtUpCard nextDueAt={nextDueAt} onPractise={openSession} />
       ) : (
         <DueCard group={featuredGroup} onStart={openSession} />

@@ -1,15 +1,19 @@
 import { parseISO } from 'date-fns/parseISO';
 import { formatLocalDate } from '../../domain/dates';
-import { BOXES } from '../../domain/records';
 import {
   countRecentReviews,
   countUpcomingCards,
+  createBoxCounts,
   type BoxCounts,
 } from '../../domain/scheduling';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
-import { selectPracticeGroups, type PracticeGroup } from './practiceGroups';
-import { selectScopeCards } from './scopes';
+import {
+  selectDuePeople,
+  selectPracticeGroups,
+  type PracticeGroup,
+} from './practiceGroups';
+import { selectCards, selectScopeSummary } from './scopes';
 
 const DUE_PHOTO_COUNT = 3;
 
@@ -26,60 +30,46 @@ export interface PracticeOverview {
   nextDueAt?: string;
 }
 
-function sumBoxCounts(groups: readonly PracticeGroup[]): BoxCounts {
-  const boxCounts = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
-  for (const { summary } of groups) {
-    for (const box of BOXES) {
-      boxCounts[box] += summary.boxCounts[box];
-    }
-  }
-  return boxCounts;
-}
-
 /** Undefined while there are no cards. */
 export const selectPracticeOverview = createSelector(
-  [
-    (state: AppState) => selectPracticeGroups(state, 'people'),
-    (state: AppState) => selectPracticeGroups(state, 'packs'),
-  ],
-  (peopleGroups, packGroups): PracticeOverview | undefined => {
+  [(state: AppState) => state],
+  (state): PracticeOverview | undefined => {
+    const peopleGroups = selectPracticeGroups(state, 'people');
+    const packGroups = selectPracticeGroups(state, 'packs');
     const [everyone] = peopleGroups;
     const candidates = everyone ? [everyone, ...packGroups] : packGroups;
     const featuredGroup =
-      candidates.find(({ summary }) => summary.dueCount > 0) ?? candidates[0];
-    return (
-      featuredGroup && {
-        featuredGroup,
-        peopleGroups:
-          featuredGroup === everyone ? peopleGroups.slice(1) : peopleGroups,
-        packGroups,
-        hasPeople: everyone !== undefined,
-        boxCounts: everyone?.summary.boxCounts ?? sumBoxCounts(packGroups),
-        // `sort` moves undefined values to the end.
-        nextDueAt: candidates.map(({ summary }) => summary.nextDueAt).sort()[0],
-      }
+      candidates.find(({ dueCount }) => dueCount > 0) ?? candidates[0];
+    if (!featuredGroup) {
+      return undefined;
+    }
+    const summaries = candidates.map(({ scope }) =>
+      selectScopeSummary(state, scope),
     );
+    const chartSummaries = everyone ? summaries.slice(0, 1) : summaries;
+    return {
+      featuredGroup,
+      peopleGroups:
+        featuredGroup === everyone ? peopleGroups.slice(1) : peopleGroups,
+      packGroups,
+      hasPeople: everyone !== undefined,
+      boxCounts: createBoxCounts(box =>
+        chartSummaries.reduce((sum, { boxCounts }) => sum + boxCounts[box], 0),
+      ),
+      // `sort` moves undefined values to the end.
+      nextDueAt: summaries.map(({ nextDueAt }) => nextDueAt).sort()[0],
+    };
   },
 );
 
 /** The photos of up to three people who are due. */
 export const selectDuePhotoFileNames = createSelector(
-  [
-    (state: AppState) => selectScopeCards(state, { type: 'people' }),
-    (state: AppState) => state.people,
-    (state: AppState) => state.now,
-  ],
-  (cards, people, now): readonly string[] => {
-    const fileNames: string[] = [];
-    cards.some(({ itemId, dueAt }) => {
-      const fileName = dueAt <= now && people.get(itemId)?.photoFileName;
-      if (fileName) {
-        fileNames.push(fileName);
-      }
-      return fileNames.length === DUE_PHOTO_COUNT;
-    });
-    return fileNames;
-  },
+  [selectDuePeople],
+  (duePeople): readonly string[] =>
+    duePeople
+      .filter(person => person.photoFileName)
+      .slice(0, DUE_PHOTO_COUNT)
+      .map(person => person.photoFileName!),
 );
 
 /** Unlike `now`, the local date stays the same across clock ticks. */
@@ -93,7 +83,6 @@ export const selectRecentReviewCounts = createSelector(
 );
 
 export const selectUpcomingCardCounts = createSelector(
-  [(state: AppState) => state.cardStates, selectToday],
-  (cardStates, today) =>
-    countUpcomingCards(Array.from(cardStates.values()), parseISO(today)),
+  [selectCards, selectToday],
+  (cards, today) => countUpcomingCards(cards, parseISO(today)),
 );

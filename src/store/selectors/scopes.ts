@@ -1,5 +1,9 @@
 import type { CardState } from '../../domain/records';
-import type { BoxCounts, PracticeScope } from '../../domain/scheduling';
+import {
+  createBoxCounts,
+  type BoxCounts,
+  type PracticeScope,
+} from '../../domain/scheduling';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
 
@@ -27,15 +31,17 @@ function appendItemId(
 const selectPeopleIndex = createSelector(
   [(state: AppState) => state.people],
   people => {
+    const all: string[] = [];
     const byTag = new Map<string, string[]>();
     const byEvent = new Map<string, string[]>();
     people.forEach(({ id, tags, eventId }) => {
+      all.push(id);
       tags.forEach(tag => appendItemId(byTag, tag, id));
       if (eventId) {
         appendItemId(byEvent, eventId, id);
       }
     });
-    return { all: [...people.keys()], byTag, byEvent };
+    return { all, byTag, byEvent };
   },
 );
 
@@ -67,6 +73,18 @@ export function selectScopeItemIds(
   }
 }
 
+export const selectCards = createSelector(
+  [(state: AppState) => state.cardStates],
+  (cardStates): readonly CardState[] => Array.from(cardStates.values()),
+);
+
+/** Filtering avoids one map lookup per person, which costs more than the rest of a summary. */
+export const selectPeopleCards = createSelector(
+  [selectCards],
+  (cards): readonly CardState[] =>
+    cards.filter(card => card.itemType === 'person'),
+);
+
 /** Keyed by the result of `selectScopeItemIds`. */
 const selectCardCache = createSelector(
   [(state: AppState) => state.cardStates],
@@ -78,32 +96,41 @@ export function selectScopeCards(
   state: AppState,
   scope: PracticeScope,
 ): readonly CardState[] {
-  const { cardStates } = state;
+  if (scope.type === 'people') {
+    return selectPeopleCards(state);
+  }
   const cache = selectCardCache(state);
   const itemIds = selectScopeItemIds(state, scope);
   // Launch and every commit give each item a card state.
   const cards =
-    cache.get(itemIds) ?? itemIds.map(itemId => cardStates.get(itemId)!);
+    cache.get(itemIds) ?? itemIds.map(itemId => state.cardStates.get(itemId)!);
   cache.set(itemIds, cards);
   return cards;
 }
 
-export function summarizeCards(
+function summarizeCards(
   cards: readonly CardState[],
   now: string,
 ): ScopeSummary {
-  const boxCounts = { 1: 0, 2: 0, 3: 0, 4: 0, 5: 0 };
+  // Indexed by box. On Hermes, an array and a plain loop are the fastest form.
+  const counts = [0, 0, 0, 0, 0, 0];
   let dueCount = 0;
   let nextDueAt: string | undefined;
-  cards.forEach(({ box, dueAt }) => {
-    boxCounts[box] += 1;
+  for (let index = 0; index < cards.length; index += 1) {
+    const { box, dueAt } = cards[index]!;
+    counts[box]! += 1;
     if (dueAt <= now) {
       dueCount += 1;
     } else if (!nextDueAt || dueAt < nextDueAt) {
       nextDueAt = dueAt;
     }
-  });
-  return { cardCount: cards.length, dueCount, boxCounts, nextDueAt };
+  }
+  return {
+    cardCount: cards.length,
+    dueCount,
+    boxCounts: createBoxCounts(box => counts[box]!),
+    nextDueAt,
+  };
 }
 
 const selectSummaryCache = createSelector(

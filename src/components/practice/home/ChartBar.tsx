@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.xs },
   bar: {
     marginHorizontal: spacing.xs,
-    borderRadius: radii.md,
+    borderRadius: radii.sm,
     transformOrigin: 'bottom',
   },
 });

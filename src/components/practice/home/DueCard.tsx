@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   estimateSessionMinutes,
   MAX_SESSION_SIZE,
@@ -10,6 +10,9 @@ import { fixedColors, radii, spacing } from '../../../theme/tokens';
 import { Button, Icon, Text } from '../../ui';
 import { FaceStack } from './FaceStack';
 
+/** In points at the default text size. A narrower card has no room beside the count. */
+const MIN_WIDTH_WITH_FACES = 360;
+
 interface Props {
   group: PracticeGroup;
   onStart(): void;
@@ -17,28 +20,28 @@ interface Props {
 
 export function DueCard({ group, onStart }: Props): ReactElement {
   const { t } = useTranslation();
-  const { dueCount } = group.summary;
-  const details = [
-    group.title,
-    dueCount > MAX_SESSION_SIZE &&
-      t('practice.home.batchSize', { size: MAX_SESSION_SIZE }),
-    t('practice.home.duration', { count: estimateSessionMinutes(dueCount) }),
-  ];
+  const { dueCount } = group;
+  const { width, fontScale } = useWindowDimensions();
+  const minutes = estimateSessionMinutes(dueCount);
+  const duration =
+    dueCount > MAX_SESSION_SIZE
+      ? t('practice.home.batchDuration', { size: MAX_SESSION_SIZE, minutes })
+      : t('practice.home.duration', { count: minutes });
   return (
     <View style={styles.card}>
       <View style={styles.row}>
         <View style={styles.text}>
           <Text role="heading" preset="display" color="white">
-            {t('common.dueCount', { count: dueCount })}
+            {t('practice.home.dueCount', { count: dueCount })}
           </Text>
           <Text preset="secondary" color="white">
-            {details.filter(Boolean).join(' · ')}
+            {group.title ? `${group.title} · ${duration}` : duration}
           </Text>
         </View>
         {group.scope.type === 'pack' ? (
           <Icon name="albums" size="xl" color="white" />
         ) : (
-          <FaceStack />
+          width / fontScale >= MIN_WIDTH_WITH_FACES && <FaceStack />
         )}
       </View>
       <Button

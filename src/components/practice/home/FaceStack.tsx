@@ -3,8 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/AppContextProvider';
 import { useAppState } from '../../../hooks/useAppState';
 import { selectDuePhotoFileNames } from '../../../store/selectors/practiceHome';
-import { avatarSizes, fixedColors, radii, sizes } from '../../../theme/tokens';
+import { fixedColors, radii, sizes } from '../../../theme/tokens';
 import { Icon, Photo } from '../../ui';
+
+const FACE_SIZE = 48;
 
 /** The faces of people who are due. `Avatar` would give away initials for a missing file. */
 export function FaceStack(): ReactElement {
@@ -28,8 +30,8 @@ export function FaceStack(): ReactElement {
 const styles = StyleSheet.create({
   stack: { flexDirection: 'row', paddingLeft: sizes.rowGap },
   face: {
-    width: avatarSizes.md,
-    height: avatarSizes.md,
+    width: FACE_SIZE,
+    height: FACE_SIZE,
     marginLeft: -sizes.rowGap,
     alignItems: 'center',
     justifyContent: 'center',

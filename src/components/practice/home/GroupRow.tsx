@@ -16,14 +16,19 @@ const SCOPE_ICONS: Record<PracticeScope['type'], IconName> = {
 export function GroupRow({ group }: { group: PracticeGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { scope, summary, title = t('practice.groups.everyone') } = group;
-  const isDue = summary.dueCount > 0;
+  const {
+    scope,
+    cardCount,
+    dueCount,
+    title = t('practice.groups.everyone'),
+  } = group;
+  const isDue = dueCount > 0;
   const subtitle = t(
     scope.type === 'pack' ? 'common.itemCount' : 'common.peopleCount',
-    { count: summary.cardCount },
+    { count: cardCount },
   );
   const status = isDue
-    ? t('common.dueCount', { count: summary.dueCount })
+    ? t('common.dueCount', { count: dueCount })
     : t('practice.groups.caughtUp');
   return (
     <Card isPadded={false}>

@@ -30,7 +30,7 @@ export function UpcomingChart(): ReactElement {
                 index={index}
                 count={count}
                 maxCount={maxCount}
-                maxHeight={spacing.xl}
+                maxHeight={spacing.xxl}
                 tone="primary"
                 caption={formatDate(day, 'weekday')}
               />
