@@ -4,9 +4,13 @@ import { createCardState } from '../src/domain/scheduling';
 import { commitChanges, readStoredTables, seedPerson } from './context';
 import { press, renderApp } from './renderApp';
 
-/** Presses a button in the session's footer once it accepts taps. */
-export async function pressInSession(label) {
+/** The buttons in the session's footer ignore taps when they first appear. */
+export async function waitForSessionButtons() {
   await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
+}
+
+export async function pressInSession(label) {
+  await waitForSessionButtons();
   await press(label);
 }
 

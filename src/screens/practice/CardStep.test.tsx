@@ -1,8 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createPhotoUri, seedPerson } from '../../../test/context';
-import { renderSession, revealCard, seedPack } from '../../../test/practice';
-import { press } from '../../../test/renderApp';
+import {
+  pressInSession,
+  renderSession,
+  revealCard,
+  seedPack,
+} from '../../../test/practice';
 
 function renderPerson(draft) {
   return renderSession(context =>
@@ -50,7 +54,7 @@ test('Reveal announces the name', async () => {
 
 test('the hint shows the first letter', async () => {
   await renderPerson({ name: 'Ana' });
-  await press('Hint');
+  await pressInSession('Hint');
   expect(screen.getByText('Starts with “A”')).toBeVisible();
 });
 

@@ -2,18 +2,15 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { Flashcard } from '../../components/practice/session/Flashcard';
+import { HelpChips } from '../../components/practice/session/HelpChips';
 import { RatingButtons } from '../../components/practice/session/RatingButtons';
 import { StepFooter } from '../../components/practice/session/StepFooter';
-import { Button, Chip, Screen } from '../../components/ui';
+import { Button, Screen } from '../../components/ui';
 import { useServices } from '../../context/AppContextProvider';
 import type { Rating } from '../../domain/records';
 import type { SessionMode } from '../../domain/scheduling';
-import { getHintLetter } from '../../domain/scheduling/hint';
 import { useAppState } from '../../hooks/useAppState';
-import {
-  selectAnswerText,
-  selectIsUnpractisedPerson,
-} from '../../store/selectors/session';
+import { selectAnswerText } from '../../store/selectors/session';
 
 interface Props {
   header: ReactNode;
@@ -21,7 +18,6 @@ interface Props {
   nextItemId?: string;
   mode: SessionMode;
   onRate(rating: Rating): void;
-  /** Offered on the card of a person who has never been practised. */
   onMeet?(): void;
 }
 
@@ -37,24 +33,13 @@ export function CardStep({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [isRevealed, setIsRevealed] = useState(false);
-  const [isHintShown, setIsHintShown] = useState(false);
   const answerText = useAppState(state => selectAnswerText(state, itemId));
   const box = useAppState(state => state.cardStates.get(itemId)?.box ?? 1);
-  const isUnpractised = useAppState(state =>
-    selectIsUnpractisedPerson(state, itemId),
-  );
-  const letter = getHintLetter(answerText);
-  const hint = letter && t('practice.session.startsWith', { letter });
 
   function revealAnswer() {
     setIsRevealed(true);
     haptics.playEffect('selection');
     AccessibilityInfo.announceForAccessibility(answerText);
-  }
-
-  function showHint(text: string) {
-    setIsHintShown(true);
-    AccessibilityInfo.announceForAccessibility(text);
   }
 
   return (
@@ -68,10 +53,13 @@ export function CardStep({
           {isRevealed ? (
             <RatingButtons box={box} mode={mode} onRate={onRate} />
           ) : (
-            <Button
-              label={t('practice.session.reveal')}
-              onPress={revealAnswer}
-            />
+            <>
+              <HelpChips itemId={itemId} onMeet={onMeet} />
+              <Button
+                label={t('practice.session.reveal')}
+                onPress={revealAnswer}
+              />
+            </>
           )}
         </StepFooter>
       }
@@ -80,23 +68,7 @@ export function CardStep({
         itemId={itemId}
         nextItemId={nextItemId}
         isRevealed={isRevealed}
-      >
-        {hint && (
-          <Chip
-            icon="bulb-outline"
-            text={isHintShown ? hint : t('practice.session.hint')}
-            isSelected={isHintShown}
-            onPress={() => showHint(hint)}
-          />
-        )}
-        {onMeet && isUnpractised && (
-          <Chip
-            icon="eye-outline"
-            text={t('practice.meet.offer')}
-            onPress={onMeet}
-          />
-        )}
-      </Flashcard>
+      />
     </Screen>
   );
 }

@@ -17,7 +17,7 @@ async function renderMeetStep() {
     await seedDuePeople(context, ['Ana', 'Bo']);
     await seedPractisedPerson(context);
   });
-  await press('Meet them first');
+  await pressInSession('Meet them first');
   return services;
 }
 

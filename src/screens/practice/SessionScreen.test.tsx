@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readStoredTables, seedPerson } from '../../../test/context';
 import {
   answerCard,
@@ -7,6 +7,7 @@ import {
   renderSession,
   revealCard,
   seedDuePeople,
+  waitForSessionButtons,
 } from '../../../test/practice';
 import { flushUpdates, press, renderApp } from '../../../test/renderApp';
 
@@ -33,6 +34,20 @@ describe('a double tap', () => {
     await answerCard('Got it');
     await press('Got it');
     releaseWrites();
+    await flushUpdates();
+    expect(await countStoredReviews(services)).toBe(1);
+  });
+
+  test('on Got it before the next card has rendered records one review', async () => {
+    const services = await renderThreeDue();
+    await revealCard();
+    await waitForSessionButtons();
+    const button = screen.getByLabelText('Got it');
+    await act(async () => {
+      fireEvent.press(button);
+      await jest.advanceTimersByTimeAsync(50);
+      fireEvent.press(button);
+    });
     await flushUpdates();
     expect(await countStoredReviews(services)).toBe(1);
   });

@@ -6,6 +6,7 @@ import {
   seedDuePeople,
   seedPack,
 } from '../../../test/practice';
+import { press, pressInDialog } from '../../../test/renderApp';
 
 async function finishSession(names, ratingLabels) {
   await renderSession(context => seedDuePeople(context, names));
@@ -23,6 +24,19 @@ test('the faces to work on are those not rated Got it', async () => {
   await finishSession(['Ana', 'Bo'], ['Hard', 'Got it']);
   expect(screen.getByLabelText('Ana')).toBeVisible();
   expect(screen.queryByLabelText('Bo')).toBeNull();
+});
+
+test('with nothing left it names the next due time', async () => {
+  await finishSession(['Ana'], ['Hard']);
+  expect(screen.getByText('Next due tomorrow at 09:00')).toBeVisible();
+});
+
+test('deleting a person opened from the summary disables undo', async () => {
+  await finishSession(['Ana'], ['Hard']);
+  await press('Ana');
+  await press('Delete');
+  await pressInDialog('Delete');
+  expect(screen.getByLabelText('Undo last answer')).toBeDisabled();
 });
 
 test('a difficult pack item is listed with its answer', async () => {

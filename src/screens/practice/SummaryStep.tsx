@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { StepFooter } from '../../components/practice/session/StepFooter';
 import { DifficultItems } from '../../components/practice/summary/DifficultItems';
 import { ResultHeadline } from '../../components/practice/summary/ResultHeadline';
@@ -12,7 +13,9 @@ import {
   type PracticeScope,
 } from '../../domain/scheduling';
 import { useAppState } from '../../hooks/useAppState';
+import { formatDueTime } from '../../i18n/dates';
 import { selectScopeSummary } from '../../store/selectors/scopes';
+import { spacing } from '../../theme/tokens';
 
 interface Props {
   header: ReactNode;
@@ -30,22 +33,21 @@ export function SummaryStep({
   onDone,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const dueCount = useAppState(
-    state => selectScopeSummary(state, scope).dueCount,
+  const now = useAppState(state => state.now);
+  const { dueCount, nextDueAt } = useAppState(state =>
+    selectScopeSummary(state, scope),
   );
   const result = summarizeAnswers(answers);
   const hasDueCards = dueCount > 0;
+  const note = hasDueCards
+    ? t('practice.summary.remaining', { count: dueCount })
+    : nextDueAt &&
+      t('practice.summary.nextDue', { time: formatDueTime(nextDueAt, now) });
   return (
     <Screen
       header={header}
       footer={
-        <StepFooter
-          note={
-            hasDueCards
-              ? t('practice.summary.remaining', { count: dueCount })
-              : undefined
-          }
-        >
+        <StepFooter note={note}>
           {hasDueCards && (
             <Button
               label={t('practice.summary.continue', {
@@ -62,9 +64,15 @@ export function SummaryStep({
         </StepFooter>
       }
     >
-      <ResultHeadline result={result} />
-      <RatingTotals ratingCounts={result.ratingCounts} />
-      <DifficultItems itemIds={result.difficultItemIds} />
+      <View style={styles.content}>
+        <ResultHeadline result={result} />
+        <RatingTotals ratingCounts={result.ratingCounts} />
+        <DifficultItems itemIds={result.difficultItemIds} />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useAppContext } from '../../context/AppContextProvider';
 import type { Rating } from '../../domain/records';
 import {
@@ -41,8 +41,18 @@ export function useSession(scope: PracticeScope): Session {
   const canUndo = useAppState(
     state => lastAnswer !== undefined && selectCanUndo(state, lastAnswer),
   );
+  const committedAnswers = useRef(answers);
   // Rating and undo share one action, so that neither starts during the other.
-  const { runAction } = useAction((write: () => Promise<void>) => write());
+  const { runAction } = useAction(
+    async (effect: HapticEffect, write: () => Promise<readonly Answer[]>) => {
+      // A tap can reach the previous card after its write and before the next render.
+      if (committedAnswers.current === answers) {
+        committedAnswers.current = await write();
+        setAnswers(committedAnswers.current);
+        haptics.playEffect(effect);
+      }
+    },
+  );
 
   return {
     mode,
@@ -50,16 +60,15 @@ export function useSession(scope: PracticeScope): Session {
     answers,
     canUndo,
     rateItem: (itemId, rating) =>
-      runAction(async () => {
-        setAnswers([...answers, await rateCard(context, itemId, rating, mode)]);
-        haptics.playEffect(RATING_EFFECTS[rating]);
-      }),
+      runAction(RATING_EFFECTS[rating], async () => [
+        ...answers,
+        await rateCard(context, itemId, rating, mode),
+      ]),
     undoLastAnswer: () =>
       lastAnswer &&
-      runAction(async () => {
+      runAction('selection', async () => {
         await undoAnswer(context, lastAnswer);
-        setAnswers(answers.slice(0, -1));
-        haptics.playEffect('selection');
+        return answers.slice(0, -1);
       }),
   };
 }

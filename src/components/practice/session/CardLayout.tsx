@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, useWindowDimensions, View } from 'react-native';
+import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../../hooks/createStyles';
 import { useEntrance } from '../../../hooks/useEntrance';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
@@ -9,13 +9,12 @@ import { Card, Photo } from '../../ui';
 /** Both leave room for the text panel and the footer without scrolling. */
 const MAX_PICTURE_ASPECT_RATIO = 1.1;
 const MAX_PICTURE_WINDOW_FRACTION = 0.46;
-const PANEL_WINDOW_FRACTION = 0.2;
+const PANEL_WINDOW_FRACTION = 0.19;
 
 /** The props that `Flashcard` passes through each kind of card. */
 export interface CardProps {
   isRevealed: boolean;
   nextPhotoFileName?: string;
-  children?: ReactNode;
 }
 
 interface Props extends CardProps {
@@ -54,7 +53,6 @@ export function CardLayout({
   renderFront,
   renderBack,
   isRevealed,
-  children,
 }: Props): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -87,7 +85,16 @@ export function CardLayout({
           style={[styles.photo, { height }]}
         />
       ) : (
-        <View style={[styles.fallback, { minHeight: height }]}>{fallback}</View>
+        // A long cue scrolls here, so that it cannot push the answer off screen.
+        <View style={{ height }}>
+          <ScrollView
+            nestedScrollEnabled
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.fallback}
+          >
+            {fallback}
+          </ScrollView>
+        </View>
       )}
       <View
         style={[
@@ -97,7 +104,6 @@ export function CardLayout({
       >
         <SlideIn key={String(isRevealed)}>
           {isRevealed ? renderBack(hasPhoto) : renderFront(hasPhoto)}
-          {!isRevealed && <View style={styles.chips}>{children}</View>}
         </SlideIn>
       </View>
     </Card>
@@ -109,10 +115,11 @@ const useStyles = createStyles(({ colors, tones }) => ({
   photo: { backgroundColor: colors.mutedSurface },
   preload: { position: 'absolute', width: '100%', opacity: 0 },
   fallback: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: sizes.rowGap,
-    padding: spacing.lg,
+    padding: spacing.md,
     backgroundColor: tones.primary.tint,
   },
   panel: {
@@ -121,10 +128,4 @@ const useStyles = createStyles(({ colors, tones }) => ({
     paddingVertical: sizes.rowGap,
   },
   panelContent: { gap: spacing.xs },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.sm,
-  },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useAppState } from '../../../hooks/useAppState';
 import { selectItemPhotoFileName } from '../../../store/selectors/session';
 import { PackItemCard } from './PackItemCard';
@@ -9,22 +9,20 @@ interface Props {
   /** The item whose photo is preloaded. */
   nextItemId?: string;
   isRevealed: boolean;
-  /** The chips on the front. */
-  children?: ReactNode;
 }
 
 /** The card of a person or pack item. Its answer is not rendered until `isRevealed`. */
 export function Flashcard({
   itemId,
   nextItemId,
-  ...props
+  isRevealed,
 }: Props): ReactElement | null {
   const person = useAppState(state => state.people.get(itemId));
   const packItem = useAppState(state => state.packItems.get(itemId));
   const nextPhotoFileName = useAppState(state =>
     selectItemPhotoFileName(state, nextItemId),
   );
-  const cardProps = { ...props, nextPhotoFileName };
+  const cardProps = { isRevealed, nextPhotoFileName };
   if (person) {
     return <PersonCard person={person} {...cardProps} />;
   }

@@ -48,7 +48,7 @@ export function ResultHeadline({
 }
 
 const styles = StyleSheet.create({
-  headline: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs },
+  headline: { gap: spacing.xs },
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',
