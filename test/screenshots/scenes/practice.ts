@@ -1,5 +1,4 @@
 import {
-  createPortraitFile,
   getControl,
   openApp,
   press,
@@ -23,7 +22,7 @@ async function answerCards(page, ratingLabels) {
   }
 }
 
-/** Replaces stored records of `table` with `fields` merged in, or deletes them for null. */
+/** Merges `fieldsByIndex` into the first records of `table`, deleting one for null, and reloads. */
 async function editRecords(page, table, fieldsByIndex) {
   await page.evaluate(
     async ([prefix, changes]) => {
@@ -103,7 +102,7 @@ export async function captureNewPerson(capture) {
   await capture(page, 'meet');
 }
 
-export async function captureMissingPhoto(capture) {
+export async function captureNoPhoto(capture) {
   const page = await openApp({ sampleCount: 1 });
   await editRecords(page, 'people', [
     { photoFileName: undefined, note: 'Amara sat next to me at dinner' },
@@ -136,6 +135,10 @@ export async function captureLongText(capture) {
   await capture(page, 'long-front');
   await press(page, 'Reveal');
   await capture(page, 'long-back');
+  await editRecords(page, 'people', [{ photoFileName: 'missing.jpg' }]);
+  await press(page, 'Start session');
+  await press(page, 'Reveal');
+  await capture(page, 'long-photo-missing');
 }
 
 export async function capturePack(capture) {
@@ -153,20 +156,24 @@ export async function capturePack(capture) {
 
 export async function capturePackImage(capture) {
   const page = await openApp({ sampleCount: 1 });
-  const { buffer } = await createPortraitFile(page, 'Painter');
+  await editRecords(page, 'packItems', [{}, {}, {}, null]);
+  const photoFileName = 'sample-item-0_prompt.jpg';
   await page.evaluate(
-    uri => window.preview.services.photoStore.savePhoto(uri, 'prompt.jpg'),
-    `data:image/svg+xml;base64,${buffer.toString('base64')}`,
+    fileName =>
+      window.preview.services.photoStore.savePhoto(
+        window.preview.createPortraitUri('Painter'),
+        fileName,
+      ),
+    photoFileName,
   );
-  const dueItemFields = { prompt: '', photoFileName: 'prompt.jpg' };
-  await editRecords(page, 'packItems', Array(4).fill(dueItemFields));
+  await editRecords(page, 'packItems', [
+    { prompt: 'Who painted this?', photoFileName },
+  ]);
   await pressGroup(page, 'Capitals');
   await capture(page, 'pack-image');
-  await editRecords(
-    page,
-    'packItems',
-    Array(4).fill({ photoFileName: 'missing.jpg' }),
-  );
+  await editRecords(page, 'packItems', [
+    { prompt: '', photoFileName: 'missing.jpg' },
+  ]);
   await pressGroup(page, 'Capitals');
   await capture(page, 'pack-image-missing');
 }
