@@ -1,16 +1,27 @@
 import {
+  createPortraitFile,
   getControl,
   openApp,
   press,
   setConditions,
   waitForText,
 } from '../../e2e/browser';
+import { fillMyCard } from '../../e2e/qrImages';
 
 const REMINDER_SWITCH = /^Daily reminder/;
 
 export async function captureSettings(capture) {
   const page = await openApp({ sampleCount: 12 });
   await press(page, 'You');
+  await press(page, 'Create my card');
+  await fillMyCard(page, {
+    name: 'Mei Lin',
+    note: 'Design team',
+    photoFile: await createPortraitFile(page, 'Mei Lin'),
+  });
+  await press(page, 'Save');
+  await getControl(page, 'My card, Mei Lin').waitFor();
+  await page.getByText('Saved your card').waitFor({ state: 'hidden' });
   await press(page, REMINDER_SWITCH);
   await waitForText(page, '19:00');
   await capture(page, 'full');
