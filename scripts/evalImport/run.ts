@@ -2,12 +2,18 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { evaluateLayout, type LayoutResult } from './evaluate';
 import { DEVELOPMENT_FAMILIES } from './layouts/developmentFamilies';
-import { HELD_OUT_FAMILIES } from './layouts/heldOutFamilies';
+import { TEST_FAMILIES } from './layouts/testFamilies';
+import { VALIDATION_FAMILIES } from './layouts/validationFamilies';
 import { computeF1 } from './metrics';
 import { generateSamples, readSamples } from './samples';
 import type { LayoutSamples } from './types';
 
 const SAMPLES_PER_FAMILY = 40;
+const GENERATED_SETS = {
+  development: DEVELOPMENT_FAMILIES,
+  validation: VALIDATION_FAMILIES,
+  test: TEST_FAMILIES,
+};
 
 function printRow(label: string, ...cells: string[]): void {
   console.log(label.padEnd(36) + cells.map(cell => cell.padStart(10)).join(''));
@@ -55,11 +61,9 @@ const dataDirectory = process.argv[2];
 if (dataDirectory !== undefined) {
   printReport('Annotated screenshots', readAnnotatedSamples(dataDirectory));
 }
-printReport(
-  'Generated: development',
-  generateSamples(DEVELOPMENT_FAMILIES, SAMPLES_PER_FAMILY),
-);
-printReport(
-  'Generated: held out',
-  generateSamples(HELD_OUT_FAMILIES, SAMPLES_PER_FAMILY),
-);
+for (const [setName, families] of Object.entries(GENERATED_SETS)) {
+  printReport(
+    `Generated: ${setName}`,
+    generateSamples(families, SAMPLES_PER_FAMILY),
+  );
+}

@@ -1,13 +1,13 @@
 import {
-  createHeldOutPerson,
+  createValidationPerson,
   MESSAGES,
   OCCUPATIONS,
   ORGANISATIONS,
   TALKS,
-} from './heldOutContent';
+} from './validationContent';
 import type { DrawContent } from './screen';
 
-function createSquare(x: number, y: number, side: number) {
+export function createSquare(x: number, y: number, side: number) {
   return { x, y, width: side, height: side };
 }
 
@@ -30,7 +30,7 @@ export const drawInbox: DrawContent = (canvas, { left, top, width }) => {
   const { random } = canvas;
   const count = random.getInteger(6, 10);
   for (let index = 0; index < count; index++) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const y = top + index * 74;
     canvas.drawAvatar(person, createSquare(left, y, 52), 0.7);
     canvas.drawText(person.label, left + 64, y + 14, {
@@ -53,7 +53,7 @@ export const drawAgenda: DrawContent = (canvas, { left, top }) => {
   const { random } = canvas;
   const talks = random.shuffleItems(TALKS).slice(0, random.getInteger(4, 7));
   talks.forEach((talk, index) => {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const y = top + index * 118;
     canvas.drawText(`${9 + index}:00`, left, y + 8, { size: 12 });
     canvas.drawText(talk, left, y + 30, { size: 18, isBold: true });
@@ -74,7 +74,7 @@ export const drawAlternatingBiographies: DrawContent = (
   const { random } = canvas;
   const count = random.getInteger(3, 6);
   for (let index = 0; index < count; index++) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const y = top + index * 230;
     const [photoX, textX] =
       index % 2 === 0 ? [left, left + 220] : [left + 560, left];
@@ -102,7 +102,7 @@ export const drawOrganisationChart: DrawContent = (
   [1, random.getInteger(2, 3), random.getInteger(4, 6)].forEach(
     (count, level) => {
       for (let index = 0; index < count; index++) {
-        const person = createHeldOutPerson(random);
+        const person = createValidationPerson(random);
         const x = left + ((index + 0.5) * width) / count;
         const y = top + level * 190;
         canvas.drawAvatar(person, createSquare(x - 32, y, 64), 0.85);
@@ -134,7 +134,7 @@ export const drawSpeakerView: DrawContent = (canvas, { left, top }) => {
     ...tiles,
     { x: left, y: top + 110, width: 916, height: 515 },
   ]) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     canvas.expectPerson(person, canvas.drawFace(tile, [0.3, 0.45], 0.1));
     canvas.drawText(person.label, tile.x + 6, tile.y + tile.height - 11, {
       size: 11,
@@ -148,7 +148,7 @@ export const drawLabelledRecords: DrawContent = (canvas, { left, top }) => {
   const { random } = canvas;
   const count = random.getInteger(3, 6);
   for (let index = 0; index < count; index++) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const y = top + index * 112;
     canvas.drawAvatar(person, createSquare(left, y, 84), 0.9);
     [
@@ -167,7 +167,7 @@ export const drawCommentThread: DrawContent = (canvas, { left, top }) => {
   const { random } = canvas;
   let y = top;
   for (let remaining = random.getInteger(5, 8); remaining > 0; remaining--) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const x = left + (y > top && random.getBoolean(0.35) ? 44 : 0);
     canvas.drawAvatar(person, createSquare(x, y, 34), 0.8);
     canvas.drawText(`${person.label} · ${remaining}h`, x + 44, y + 9, {
@@ -190,7 +190,7 @@ export const drawCastList: DrawContent = (canvas, { left, top, width }) => {
   const { random } = canvas;
   const count = random.getInteger(5, 10);
   for (let index = 0; index < count; index++) {
-    const person = createHeldOutPerson(random);
+    const person = createValidationPerson(random);
     const y = top + 10 + index * 60;
     canvas.drawText(
       random.pickItem(OCCUPATIONS).toUpperCase(),

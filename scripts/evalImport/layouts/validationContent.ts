@@ -24,7 +24,7 @@ export const MESSAGES =
   splitList(`See you there, Thanks!, Sounds good, Photo, Can we move it to Friday?,
   Happy Birthday, ok, You: on my way, Voice message, Haha yes`);
 
-export function createHeldOutPerson(random: Random): Person {
+export function createValidationPerson(random: Random): Person {
   const givenName = random.pickItem(GIVEN_NAMES);
   const familyName = random.pickItem(FAMILY_NAMES);
   const name = `${givenName} ${familyName}`;

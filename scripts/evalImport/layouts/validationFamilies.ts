@@ -6,10 +6,10 @@ import {
   type PersonFactory,
 } from './content';
 import {
-  createHeldOutPerson,
+  createValidationPerson,
   OCCUPATIONS,
   ORGANISATIONS,
-} from './heldOutContent';
+} from './validationContent';
 import {
   drawAgenda,
   drawAlternatingBiographies,
@@ -20,7 +20,7 @@ import {
   drawOrganisationChart,
   drawSections,
   drawSpeakerView,
-} from './heldOutScreens';
+} from './validationScreens';
 import {
   onDesktop,
   onPhone,
@@ -36,7 +36,7 @@ import {
 } from './tables';
 import { drawVideoGallery } from './videoGallery';
 
-const createPerson = createHeldOutPerson;
+const createPerson = createValidationPerson;
 const getOccupation = pickFrom(OCCUPATIONS);
 const getOrganisation = pickFrom(ORGANISATIONS);
 
@@ -59,8 +59,8 @@ function drawPeople(options: Partial<CardOptions>): DrawContent {
   });
 }
 
-/** Layouts and names that were written after the rules had been settled. */
-export const HELD_OUT_FAMILIES: Record<string, LayoutFamily> = {
+/** Layouts that were first held out, and whose errors then led to rule changes. */
+export const VALIDATION_FAMILIES: Record<string, LayoutFamily> = {
   inbox: onPhone(drawInbox),
   agenda: onPhone(drawAgenda),
   'alternating-biographies': onDesktop(drawAlternatingBiographies),
