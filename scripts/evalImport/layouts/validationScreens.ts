@@ -1,3 +1,4 @@
+import type { Rectangle } from '../../../src/domain/geometry';
 import {
   createValidationPerson,
   MESSAGES,
@@ -7,7 +8,7 @@ import {
 } from './validationContent';
 import type { DrawContent } from './screen';
 
-export function createSquare(x: number, y: number, side: number) {
+export function createSquare(x: number, y: number, side: number): Rectangle {
   return { x, y, width: side, height: side };
 }
 

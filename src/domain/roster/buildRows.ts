@@ -8,7 +8,10 @@ import { getMedian, isMajority } from './statistics';
 import { parseName, startsWithFamilyName } from './text/parseName';
 import type { Entry, Face, Line, RosterRow } from './types';
 
-/** A row with the area that decides its reading order. */
+/** In face sizes, or in em without a face. */
+const ROW_TOLERANCE = 0.75;
+
+/** A row with the position that decides its reading order. */
 export interface PositionedRow {
   row: RosterRow;
   x: number;
@@ -41,7 +44,7 @@ export function buildNamedRows(
       parts.length > 1 || isFamilyNameFirst
         ? parseName(joinParts(parts), isFamilyNameFirst)
         : line;
-    const note = detail || findNote(parts, lines, nameLines);
+    const note = findNote(detail, parts, lines, nameLines);
     const row = {
       name: (name || line.name).slice(0, MAX_NAME_LENGTH),
       faceIndex: face?.index ?? null,
@@ -50,7 +53,7 @@ export function buildNamedRows(
       row: note ? { ...row, note } : row,
       x: line.centerX,
       y: line.centerY,
-      rowTolerance: Math.max(line.fontSize, face?.size ?? 0) * 0.75,
+      rowTolerance: Math.max(line.fontSize, face?.size ?? 0) * ROW_TOLERANCE,
     };
   });
 }
@@ -72,7 +75,7 @@ export function buildUnnamedRows(
     row: { name: '', faceIndex: face.index },
     x: face.centerX + offsetX,
     y: face.centerY + offsetY,
-    rowTolerance: face.size * 0.75,
+    rowTolerance: face.size * ROW_TOLERANCE,
   }));
 }
 

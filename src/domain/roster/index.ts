@@ -8,9 +8,20 @@ import { readRemainingEntries } from './layout/remainingEntries';
 import { selectBestReading } from './layout/scoring';
 import { readTextLayout } from './layout/textLayout';
 import { prepareFaces, prepareLines } from './prepareInput';
-import type { Entry, Face, RosterInput, RosterRow } from './types';
+import type { Entry, Face, Line, RosterInput, RosterRow } from './types';
 
 export type { RosterInput, RosterRow } from './types';
+
+/** This many paired faces settle the layout without a reading of the text alone. */
+const CONCLUSIVE_PAIR_COUNT = 20;
+
+function readMainEntries(faces: Face[], lines: Line[]): Entry[] {
+  const photoEntries = selectBestReading(readPhotoLayouts(faces, lines));
+  return photoEntries.filter(entry => entry.face).length >=
+    CONCLUSIVE_PAIR_COUNT
+    ? photoEntries
+    : selectBestReading([photoEntries, readTextLayout(lines)]);
+}
 
 function getUnnamedFaces(faces: Face[], entries: Entry[]): Face[] {
   const namedFaces = new Set(entries.map(entry => entry.face));
@@ -24,10 +35,7 @@ function getUnnamedFaces(faces: Face[], entries: Entry[]): Face[] {
 export function suggestRosterRows(input: RosterInput): RosterRow[] {
   const faces = prepareFaces(input);
   const lines = prepareLines(input);
-  const mainEntries = selectBestReading([
-    ...readPhotoLayouts(faces, lines),
-    readTextLayout(lines),
-  ]);
+  const mainEntries = readMainEntries(faces, lines);
   const otherEntries = readRemainingEntries(
     getUnnamedFaces(faces, mainEntries),
     lines,

@@ -10,6 +10,8 @@ import { getFontSimilarity } from './style';
 /** The number of recent lines of a column that a new line is compared with. */
 const COMPARED_LINE_COUNT = 3;
 const MAX_TITLE_COUNT = 4;
+/** A header is about as large as its cells, unlike a page title. */
+const MIN_HEADER_FONT_SIMILARITY = 0.25;
 
 function countAlignedLines(column: Line[], line: Line): number {
   // A wide title can align with two columns, and must not merge them.
@@ -56,7 +58,8 @@ export function findHeader(
     findNearY(lines, 0, cell.top).find(
       line =>
         getHorizontalGap(line, cell) === 0 &&
-        getFontSimilarity(line.fontSize, cell.fontSize) > 0.25 &&
+        getFontSimilarity(line.fontSize, cell.fontSize) >
+          MIN_HEADER_FONT_SIMILARITY &&
         patterns.some(pattern => pattern.test(line.name)) &&
         findNearY(lines, line.centerY, line.fontSize).length > 1,
     )

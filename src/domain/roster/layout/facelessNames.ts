@@ -6,11 +6,13 @@ import {
   findNearY,
   getHorizontalGap,
   getRowPitches,
+  isCaption,
   isSameColumn,
   isSameRow,
+  PITCH_SAMPLE_SIZE,
 } from './regions';
 import { createSimilarityRater } from './style';
-import { isCaption, type Template } from './templates';
+import type { Template } from './templates';
 
 const MIN_SIMILARITY = 0.45;
 const MIN_CONFIRMED_SIMILARITY = 0.3;
@@ -47,7 +49,7 @@ function findSimilarLines(names: Line[], lines: readonly Line[]): Line[] {
 
 /** Returns the smallest distance between `names` in one row, or null for a single column. */
 function getColumnPitch(names: Line[]): number | null {
-  const distances = names.flatMap(name =>
+  const distances = names.slice(0, PITCH_SAMPLE_SIZE).flatMap(name =>
     findNearY(names, name.centerY, name.fontSize)
       .filter(other => other.left > name.right)
       .map(other => other.centerX - name.centerX),

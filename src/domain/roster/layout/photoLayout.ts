@@ -2,18 +2,16 @@ import { getMedian } from '../statistics';
 import type { Entry, Face, Line, Pair } from '../types';
 import { addFacelessNames } from './facelessNames';
 import { trimOuterRows } from './outerRows';
-import { findNearY, getRowPitches } from './regions';
+import { getRowPitches, isCaption } from './regions';
 import { createPairedEntry, getProximity } from './scoring';
 import {
   applyTemplate,
-  findTemplates,
   getFit,
   getOffsetError,
-  isCaption,
-  predictNameY,
-  selectBestPairs,
+  matchFaces,
   type Template,
 } from './templates';
+import { findTemplates } from './templateSearch';
 
 const MIN_NAME_SCORE = 0.1;
 /** In face sizes. A face can be anywhere in a video tile. */
@@ -26,21 +24,13 @@ function pairLoosely(
   faces: readonly Face[],
   names: Line[],
 ): Pair[] {
-  const radius = getMedian(getRowPitches(names)) / 2 || template.face.size;
-  const maxError = isCaption(template)
-    ? MAX_CAPTION_OFFSET_ERROR
-    : MAX_ROW_OFFSET_ERROR;
-  return selectBestPairs(
-    faces
-      .flatMap(face =>
-        findNearY(names, predictNameY(template, face), radius).map(line => ({
-          face,
-          line,
-          score: maxError - getOffsetError(template, face, line),
-        })),
-      )
-      .filter(pair => pair.score > 0),
-  );
+  return matchFaces(template, faces, names, {
+    radius: getMedian(getRowPitches(names)) / 2 || template.face.size,
+    maxError: isCaption(template)
+      ? MAX_CAPTION_OFFSET_ERROR
+      : MAX_ROW_OFFSET_ERROR,
+    getScore: (_, error) => getFit(error),
+  });
 }
 
 function readEntries(

@@ -1,9 +1,12 @@
 import type { Rectangle } from '../../geometry';
-import type { Line, Region } from '../types';
+import type { Line, Pair, Region } from '../types';
 
 // Tolerances in em. An icon or a list number can indent the left edge.
 const ALIGNMENT_TOLERANCE = 0.6;
 const INDENT_TOLERANCE = 1.6;
+
+/** The number of names from which a pitch is measured, which bounds the work on a long roster. */
+export const PITCH_SAMPLE_SIZE = 60;
 
 export function createRegion({ x, y, width, height }: Rectangle): Region {
   return {
@@ -50,6 +53,13 @@ export function getVerticalGap(a: Region, b: Region): number {
   return Math.max(a.top - b.bottom, b.top - a.bottom, 0);
 }
 
+/** Tests whether the name is above or below its face, rather than beside it. */
+export function isCaption({ face, line }: Pair): boolean {
+  // A name to the right can sit slightly lower than the face and still be beside it.
+  const minGap = line.left < face.right ? 0 : face.size / 4;
+  return getVerticalGap(face, line) > minGap;
+}
+
 /** Tests whether the left edges, centres or right edges of two lines agree. */
 export function isSameColumn(a: Line, b: Line): boolean {
   const em = Math.min(a.fontSize, b.fontSize);
@@ -67,11 +77,11 @@ export function isSameRow(a: Line, b: Line): boolean {
   );
 }
 
-/** Returns the distance from each of the `sorted` lines to the next one in its column. */
+/** Returns the distance from each of the first `sorted` lines to the next one in its column. */
 export function getRowPitches(sorted: readonly Line[]): number[] {
   const columnEnds: Line[] = [];
   const pitches: number[] = [];
-  for (const line of sorted) {
+  for (const line of sorted.slice(0, PITCH_SAMPLE_SIZE)) {
     const columnIndex = columnEnds.findIndex(end => isSameColumn(end, line));
     const previous = columnEnds[columnIndex];
     if (previous) {

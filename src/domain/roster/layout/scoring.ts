@@ -1,6 +1,6 @@
 import { getSum, sortByScore } from '../statistics';
 import type { Entry, Line, Pair } from '../types';
-import { getHorizontalGap, getVerticalGap } from './regions';
+import { getHorizontalGap, getVerticalGap, isCaption } from './regions';
 import { getMedianFontSize } from './style';
 
 // The cost of a gap of one face size. Table columns can be far from the photo,
@@ -24,7 +24,9 @@ const FACELESS_WEIGHT = 0.25;
 function getSidePrior({ face, line }: Pair): number {
   if (line.left > face.right) {
     // A caption below and to the right usually belongs to the next tile.
-    return line.top > face.bottom + face.size / 4 ? BELOW_RIGHT_FACTOR : 1;
+    return line.top > face.bottom && isCaption({ face, line })
+      ? BELOW_RIGHT_FACTOR
+      : 1;
   }
   if (line.bottom < face.top) {
     return ABOVE_FACE_FACTOR;

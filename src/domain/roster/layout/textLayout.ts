@@ -10,7 +10,6 @@ import {
   FULL_NAME_HEADER,
   GIVEN_NAME_HEADER,
 } from '../text/vocabulary';
-
 import type { Entry, Line } from '../types';
 import { findColumns, findHeader } from './columns';
 import { compareByPosition, findNearY, getRowPitches } from './regions';
@@ -23,6 +22,8 @@ import { hasSingleWords, joinSplitNames } from './splitNames';
 import { getFontSimilarity, getMedianFontSize, SAME_FONT_RATIO } from './style';
 
 const MIN_NAME_SCORE = 0.3;
+/** A list number or bullet is evidence enough for an unusual name. */
+const MIN_MARKED_NAME_SCORE = 0.15;
 const MIN_SIMILARITY = 0.5;
 /** Without faces, a column needs this sum of name scores to count as a list of people. */
 const MIN_COLUMN_SCORE = 1.5;
@@ -72,6 +73,7 @@ function dropSubtitles(column: Line[]): Line[] {
     .sort(compareByPosition);
 }
 
+/** Keeps the lines that have the column's list marker or, if it has none, its font and form. */
 function keepTypicalLines(lines: Line[]): Line[] {
   const names = lines.filter(line => line.nameScore >= MIN_NAME_SCORE);
   const fontSize = getMedianFontSize(names);
@@ -79,8 +81,7 @@ function keepTypicalLines(lines: Line[]): Line[] {
   const needsMarker = isMajority(names, line => line.hasListMarker);
   return lines.filter(line =>
     needsMarker
-      ? line.hasListMarker &&
-        line.nameScore > (MIN_NAME_SCORE * typicalScore) / 2
+      ? line.hasListMarker && line.nameScore > MIN_MARKED_NAME_SCORE
       : getFontSimilarity(fontSize, line.fontSize) *
           Math.min(line.nameScore / typicalScore, 1) >=
         MIN_SIMILARITY,
