@@ -19,6 +19,9 @@ const DELIMITERS = {
   colon: [': ', '：'],
 } satisfies Record<string, string[]>;
 
+/** The byte order mark, and the zero-width space of text copied from web pages. */
+const ZERO_WIDTH_CHARACTERS = /[\ufeff\u200b]/g;
+
 export type Separator = keyof typeof DELIMITERS;
 
 /** The pasted text as one separator splits it. */
@@ -47,10 +50,11 @@ function scoreTable(table: ListTable): number {
 }
 
 function readTable(lines: readonly string[], separator: Separator): ListTable {
+  const nonEmptyLines = lines.filter(Boolean);
   const [mostFrequent, ...others] = DELIMITERS[separator]
     .map(delimiter => ({
       delimiter,
-      lineCount: lines.filter(line => line.includes(delimiter)).length,
+      lineCount: nonEmptyLines.filter(line => line.includes(delimiter)).length,
     }))
     .filter(({ lineCount }) => lineCount > 0)
     .sort((first, second) => second.lineCount - first.lineCount)
@@ -87,7 +91,9 @@ export function parseList(text: string): ListParseResult {
   if (text.trim() === '') {
     return { error: { type: 'empty' } };
   }
-  const lines = text.replace(/\ufeff/g, '').split(/\r\n|[\n\r\u2028\u2029]/);
+  const lines = text
+    .replace(ZERO_WIDTH_CHARACTERS, '')
+    .split(/\r\n|[\n\r\u2028\u2029]/);
   const [bestTable, ...otherTables] = (Object.keys(DELIMITERS) as Separator[])
     .map(separator => dropEmptyColumns(readTable(lines, separator)))
     .filter(table => countPairs(table) > 0)

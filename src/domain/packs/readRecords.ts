@@ -13,11 +13,8 @@ export interface ListRecord {
 /** Bounds how far an unclosed quote is followed. */
 const MAX_RECORD_LINE_COUNT = 50;
 
-/** Matches whitespace and zero-width spaces at either end. */
-const CELL_PADDING = /^[\s\u200b]+|[\s\u200b]+$/g;
-
 function cleanCells(cells: readonly string[] = []): string[] {
-  const cleanedCells = cells.map(cell => cell.replace(CELL_PADDING, ''));
+  const cleanedCells = cells.map(cell => cell.trim());
   while (cleanedCells.at(-1) === '') {
     cleanedCells.pop();
   }
@@ -41,16 +38,32 @@ function normalizeQuotes(text: string, delimiter: string): string {
     .replace(new RegExp(`(^|${separator}) +"(?!")`, 'gm'), '$1"');
 }
 
-/** Returns undefined unless the quotes of the first record in `text` are well formed. */
-function parseQuotedRecord(
+function parseFirstRecord(
   text: string,
   delimiter: string,
+): Papa.ParseResult<string[]> {
+  // Spaces after a closing quote are accepted only before a line break.
+  return Papa.parse<string[]>(`${normalizeQuotes(text, delimiter)}\n`, {
+    delimiter,
+    newline: '\n',
+    preview: 1,
+  });
+}
+
+/** Returns undefined unless the quotes of the record at `lineIndex` are well formed. */
+function parseQuotedRecord(
+  lines: readonly string[],
+  lineIndex: number,
+  delimiter: string,
 ): string[] | undefined {
-  const { data, errors } = Papa.parse<string[]>(
-    // Spaces after a closing quote are accepted only before a line break.
-    `${normalizeQuotes(text, delimiter)}\n`,
-    { delimiter, newline: '\n', preview: 1 },
-  );
+  const lineResult = parseFirstRecord(lines[lineIndex] ?? '', delimiter);
+  const isUnclosed = lineResult.errors[0]?.code === 'MissingQuotes';
+  const { data, errors } = isUnclosed
+    ? parseFirstRecord(
+        lines.slice(lineIndex, lineIndex + MAX_RECORD_LINE_COUNT).join('\n'),
+        delimiter,
+      )
+    : lineResult;
   const [cells = []] = data;
   // Two stray quotes on different lines look like one multi-line cell.
   const hasMergedRecords = cells.some(
@@ -65,12 +78,8 @@ function readRecord(
   delimiter: string,
 ): ListRecord {
   const line = lines[lineIndex] ?? '';
-  const hasQuote = /["“]/.test(line);
-  const quotedCells = hasQuote
-    ? parseQuotedRecord(
-        lines.slice(lineIndex, lineIndex + MAX_RECORD_LINE_COUNT).join('\n'),
-        delimiter,
-      )
+  const quotedCells = /["“]/.test(line)
+    ? parseQuotedRecord(lines, lineIndex, delimiter)
     : undefined;
   // Without valid quoting the line is read literally, so it absorbs no other line.
   const cells = quotedCells ?? line.split(delimiter);
@@ -94,6 +103,10 @@ export function readRecords(
   const records: ListRecord[] = [];
   let lineIndex = 0;
   while (lineIndex < lines.length && records.length <= MAX_BATCH_SIZE) {
+    if (lines[lineIndex] === '') {
+      lineIndex += 1;
+      continue;
+    }
     let record = readRecord(lines, lineIndex, delimiters[0]);
     for (const delimiter of delimiters.slice(1)) {
       if (record.cells.length === 1) {
