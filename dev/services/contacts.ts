@@ -22,6 +22,17 @@ const SPECIAL_CONTACTS: Contact[] = [
   },
 ];
 
+/** The number of distinct Latin sample names. */
+const NAME_PERIOD = 41 * 47;
+const SURNAME_SUFFIXES = ['', '-Hale', '-Reyes'];
+
+/** Extends a repeated Latin name, which would be listed next to the original. */
+function createContactName(index: number): string {
+  const name = createSampleName(index);
+  const suffix = SURNAME_SUFFIXES[Math.floor(index / NAME_PERIOD)];
+  return name.includes(' ') ? name + suffix : name;
+}
+
 function createAddressBook(): Contact[] {
   const portraitUris = Array.from({ length: PORTRAIT_COUNT }, (_, index) =>
     createPortraitUri(`contact-${index}`),
@@ -30,7 +41,7 @@ function createAddressBook(): Contact[] {
     { length: CONTACT_COUNT - SPECIAL_CONTACTS.length },
     (_, index) => ({
       id: `contact-${index}`,
-      name: createSampleName(index),
+      name: createContactName(index),
       photoUri:
         index % PHOTO_PERIOD === 1
           ? undefined

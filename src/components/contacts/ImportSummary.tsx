@@ -16,7 +16,7 @@ export function ImportSummary({
   return (
     <>
       <EmptyState
-        icon={isEmpty ? 'people' : 'checkmark'}
+        icon={isEmpty ? 'people' : 'checkmark-circle'}
         tone={isEmpty ? 'neutral' : 'solid'}
         title={t('contacts.added', { count: addedCount })}
         message={t(isEmpty ? 'contacts.noneAdded' : 'contacts.ready')}

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { weakMapMemoize } from 'reselect';
 import { useAppState } from '../../hooks/useAppState';
 import type { Contact } from '../../services/contacts';
 import { selectNamesakeFinder } from '../../store/selectors/duplicates';
@@ -17,12 +18,17 @@ export function NamesakeWarning({
 }: Props): ReactElement | null {
   const { t } = useTranslation();
   const findNamesakes = useAppState(selectNamesakeFinder);
+  // Looking up 300 names again would slow down every tap.
+  const hasNamesake = useMemo(
+    () => weakMapMemoize((name: string) => findNamesakes(name).length > 0),
+    [findNamesakes],
+  );
   const count = useMemo(
     () =>
       contacts.filter(
-        ({ id, name }) => selectedIds.has(id) && findNamesakes(name).length > 0,
+        ({ id, name }) => selectedIds.has(id) && hasNamesake(name),
       ).length,
-    [contacts, findNamesakes, selectedIds],
+    [contacts, hasNamesake, selectedIds],
   );
   return count > 0 ? (
     <Text preset="captionStrong" color="slipping">

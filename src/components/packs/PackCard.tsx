@@ -21,7 +21,7 @@ export function PackCard({ pack, onPress }: Props): ReactElement {
   const itemCountText = t('common.itemCount', { count: cardCount });
   const dueText = dueCount > 0 && t('common.dueCount', { count: dueCount });
   const levelTexts = countLevels(boxCounts).map(({ level, count }) =>
-    t(`packs.levelCounts.${level}`, { count }),
+    t(`practice.boxes.${level}`, { count }),
   );
   return (
     <Card isPadded={false} style={styles.card}>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeProvider';
 import { BOXES } from '../../domain/records';
-import { getMemoryLevel, type MemoryLevel } from '../../domain/scheduling';
-import type { ScopeSummary } from '../../store/selectors/scopes';
+import {
+  getMemoryLevel,
+  MEMORY_LEVELS,
+  type BoxCounts,
+  type MemoryLevel,
+} from '../../domain/scheduling';
 import { radii, sizes, spacing } from '../../theme/tokens';
 import { Text } from '../ui';
-
-const LEVELS: readonly MemoryLevel[] = ['solid', 'learning', 'slipping'];
-
-type BoxCounts = ScopeSummary['boxCounts'];
 
 interface LevelCount {
   level: MemoryLevel;
@@ -19,7 +19,7 @@ interface LevelCount {
 
 /** Counts the cards at each memory level, leaving out levels without cards. */
 export function countLevels(boxCounts: BoxCounts): LevelCount[] {
-  return LEVELS.map(level => ({
+  return MEMORY_LEVELS.map(level => ({
     level,
     count: BOXES.filter(box => getMemoryLevel(box) === level).reduce(
       (total, box) => total + boxCounts[box],
@@ -57,7 +57,7 @@ export function PackProgress({
               style={[styles.mark, { backgroundColor: tones[level].fill }]}
             />
             <Text preset="caption" color="muted">
-              {t(`packs.levelCounts.${level}`, { count })}
+              {t(`practice.boxes.${level}`, { count })}
             </Text>
           </View>
         ))}

@@ -22,17 +22,13 @@ export const packs = {
   added_other: '{{count}} items added',
   dueNow: '{{count}} due now',
   nextDue: 'Next due {{time}}',
-  levelCounts: {
-    slipping: '{{count}} slipping',
-    learning: '{{count}} learning',
-    solid: '{{count}} solid',
-  },
   item: {
     add: 'Add item',
     edit: 'Edit item',
     prompt: 'Prompt',
     promptPlaceholder: 'Capital of Peru',
     promptHint: 'What you see first: text, a photo or both.',
+    promptPhoto: 'Photo for the prompt',
     answer: 'Answer',
     answerPlaceholder: 'Lima',
     imagePrompt: 'Photo',

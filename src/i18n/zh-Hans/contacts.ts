@@ -6,7 +6,7 @@ export const contacts: Translation<typeof english> = {
   continue: '继续',
   explanation: {
     title: '添加你已经认识的人',
-    message: '手机会询问是否允许 Namewell 读取通讯录。',
+    message: '手机会询问是否允许读取通讯录。',
     choiceTitle: '由你来选',
     choiceMessage: '只添加你选中的人。',
     fieldsTitle: '只有姓名和照片',

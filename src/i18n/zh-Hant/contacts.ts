@@ -6,7 +6,7 @@ export const contacts: Translation<typeof english> = {
   continue: '繼續',
   explanation: {
     title: '加入你已經認識的人',
-    message: '手機會詢問是否允許 Namewell 讀取聯絡人。',
+    message: '手機會詢問是否允許讀取聯絡人。',
     choiceTitle: '由你來選',
     choiceMessage: '只加入你選取的人。',
     fieldsTitle: '只有姓名和照片',

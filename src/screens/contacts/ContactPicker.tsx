@@ -10,6 +10,7 @@ import {
   BatchGroupChips,
   type BatchGroups,
 } from '../../components/import/BatchGroupChips';
+import { useIsKeyboardVisible } from '../../components/import/useIsKeyboardVisible';
 import {
   Button,
   Screen,
@@ -47,6 +48,9 @@ export function ContactPicker({
   const context = useAppContext();
   const showToast = useShowToast();
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
+  // On a small phone, the keyboard leaves no room for both rows and chips.
+  const isTyping = useIsKeyboardVisible() && isSearchFocused;
   const [groups, setGroups] = useState<BatchGroups>({ tags: [] });
   const [processedCount, setProcessedCount] = useState(0);
   const shownContacts = useMemo(
@@ -61,6 +65,7 @@ export function ContactPicker({
 
   const save = useAction(async () => {
     Keyboard.dismiss();
+    setIsSearchFocused(false);
     setProcessedCount(0);
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
@@ -100,11 +105,15 @@ export function ContactPicker({
       footer={
         selectedCount > 0 && (
           <>
-            <NamesakeWarning
-              contacts={list.contacts}
-              selectedIds={selection.selectedIds}
-            />
-            <BatchGroupChips groups={groups} onChange={setGroups} />
+            {!isTyping && (
+              <>
+                <NamesakeWarning
+                  contacts={list.contacts}
+                  selectedIds={selection.selectedIds}
+                />
+                <BatchGroupChips groups={groups} onChange={setGroups} />
+              </>
+            )}
             <Button
               label={t('contacts.import', { count: selectedCount })}
               onPress={save.runAction}
@@ -114,12 +123,17 @@ export function ContactPicker({
       }
     >
       <View style={styles.controls}>
-        <SearchField
-          label={t('contacts.search')}
-          placeholder={t('contacts.searchPlaceholder')}
-          value={query}
-          onChangeText={setQuery}
-        />
+        <View
+          onFocus={() => setIsSearchFocused(true)}
+          onBlur={() => setIsSearchFocused(false)}
+        >
+          <SearchField
+            label={t('contacts.search')}
+            placeholder={t('contacts.searchPlaceholder')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
         <SelectionBar
           shownCount={shownContacts.length}
           selectedCount={selectedCount}

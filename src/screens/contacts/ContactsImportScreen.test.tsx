@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { renderContactsImport } from '../../../test/contacts';
 import { readStoredPeople, seedPerson } from '../../../test/context';
 import {
@@ -142,7 +143,7 @@ describe('selection', () => {
   test('Select all stops at 300 and says so', async () => {
     await renderContactsImport(Array(301).fill('Ana'));
     await press('Select all');
-    expect(screen.getByText(/the most for one import/)).toBeVisible();
+    expect(screen.getByText('Limit of 300 selected')).toBeVisible();
     expect(screen.getByText('Import 300 people')).toBeVisible();
   });
 
@@ -152,6 +153,15 @@ describe('selection', () => {
     });
     await press('Select all');
     expect(screen.getByText(/^1 has the same name/)).toBeVisible();
+  });
+
+  test('the group chips make room while the user types a query', async () => {
+    await renderContactsImport(['Ana']);
+    await press('Ana');
+    jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+    fireEvent(screen.getByLabelText('Search contacts'), 'focus');
+    expect(screen.queryByText('Add all to')).toBeNull();
+    jest.mocked(Keyboard.isVisible).mockRestore();
   });
 
   test('leaving with a selection asks first', async () => {

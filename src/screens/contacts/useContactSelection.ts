@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { getContactStatus } from '../../domain/contacts/contactStatus';
 import { MAX_BATCH_SIZE } from '../../domain/limits';
 import { useAppState } from '../../hooks/useAppState';
@@ -16,14 +16,7 @@ interface ContactSelection {
 }
 
 function limitSelection(contactIds: readonly string[]): ReadonlySet<string> {
-  const selectedIds = new Set<string>();
-  for (const contactId of contactIds) {
-    if (selectedIds.size === MAX_BATCH_SIZE) {
-      break;
-    }
-    selectedIds.add(contactId);
-  }
-  return selectedIds;
+  return new Set(contactIds.slice(0, MAX_BATCH_SIZE));
 }
 
 /** The selection outlasts a change of `shownContacts`. */
@@ -32,16 +25,6 @@ export function useContactSelection(
 ): ContactSelection {
   const savedContactIds = useAppState(selectSavedContactIds);
   const [selectedIds, setSelectedIds] = useState(() => limitSelection([]));
-  const importableIds = useMemo(
-    () =>
-      shownContacts
-        .filter(
-          contact =>
-            getContactStatus(contact, savedContactIds) === 'importable',
-        )
-        .map(contact => contact.id),
-    [shownContacts, savedContactIds],
-  );
   const toggleContact = useCallback(
     (contactId: string) =>
       setSelectedIds(ids =>
@@ -53,14 +36,25 @@ export function useContactSelection(
       ),
     [],
   );
+
+  function isSelectable(contact: Contact): boolean {
+    return (
+      !selectedIds.has(contact.id) &&
+      getContactStatus(contact, savedContactIds) === 'importable'
+    );
+  }
+
+  function selectAllShown() {
+    const addedIds = shownContacts.filter(isSelectable).map(({ id }) => id);
+    setSelectedIds(limitSelection([...selectedIds, ...addedIds]));
+  }
+
   return {
     selectedIds,
     canSelectMore:
-      selectedIds.size < MAX_BATCH_SIZE &&
-      importableIds.some(id => !selectedIds.has(id)),
+      selectedIds.size < MAX_BATCH_SIZE && shownContacts.some(isSelectable),
     toggleContact,
-    selectAllShown: () =>
-      setSelectedIds(limitSelection([...selectedIds, ...importableIds])),
+    selectAllShown,
     clearSelection: () => setSelectedIds(new Set()),
   };
 }

@@ -76,11 +76,11 @@ test('"Save and add another" saves each item in order', async () => {
   expect(await readStoredItems(services)).toMatchObject([PERU, KENYA]);
 });
 
-test('closing after "Save and add another" does not ask', async () => {
+test('"Done" closes the empty form after "Save and add another"', async () => {
   await openNewItem();
   await typeItem(PERU);
   await press('Save and add another');
-  await press('Close');
+  await press('Done');
   expect(screen.getByLabelText('Peru, Lima, Box 1')).toBeVisible();
 });
 

@@ -2,15 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { DeleteItemButton } from '../../components/packs/DeleteItemButton';
 import { PhotoField } from '../../components/photo/PhotoField';
 import {
   Badge,
   Button,
+  Card,
   FormTextField,
   Header,
   Screen,
+  Section,
   useLeaveGuard,
 } from '../../components/ui';
 import { useAppContext } from '../../context/AppContextProvider';
@@ -22,7 +24,7 @@ import {
 import { useAction } from '../../hooks/useAction';
 import { useAppState } from '../../hooks/useAppState';
 import type { StackScreenProps } from '../../navigation/routes';
-import { sizes } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { addPackItems } from '../../usecases/packs/addPackItems';
 import { updatePackItem } from '../../usecases/packs/updatePackItem';
 import type { PhotoChange } from '../../usecases/storage/photoChange';
@@ -48,9 +50,8 @@ export function PackItemFormScreen({
       resolver: zodResolver(getPackItemSchema(hasImage)),
       defaultValues: { prompt: item?.prompt ?? '', answer: item?.answer ?? '' },
     });
-  const { discardDialog, allowLeaving } = useLeaveGuard(
-    formState.isDirty || photoChange !== undefined,
-  );
+  const hasChanges = formState.isDirty || photoChange !== undefined;
+  const { discardDialog, allowLeaving } = useLeaveGuard(hasChanges);
 
   function leaveScreen() {
     allowLeaving();
@@ -103,20 +104,30 @@ export function PackItemFormScreen({
         </Header>
       }
       footer={
-        <>
+        <View style={styles.buttons}>
           {!itemId && (
             <Button
               variant="tinted"
               label={t('packs.item.saveAndAdd')}
+              style={styles.button}
               onPress={() => save.runAction(startNextItem)}
             />
           )}
-          <Button
-            label={t('common.save')}
-            isPending={save.isPending}
-            onPress={() => save.runAction(finishEditing)}
-          />
-        </>
+          {addedCount > 0 && !hasChanges ? (
+            <Button
+              label={t('common.done')}
+              style={styles.button}
+              onPress={leaveScreen}
+            />
+          ) : (
+            <Button
+              label={t('common.save')}
+              isPending={save.isPending}
+              style={styles.button}
+              onPress={() => save.runAction(finishEditing)}
+            />
+          )}
+        </View>
       }
     >
       <FormTextField
@@ -139,17 +150,25 @@ export function PackItemFormScreen({
         multiline
         style={styles.input}
       />
-      <PhotoField
-        photoFileName={item?.photoFileName}
-        change={photoChange}
-        onChange={change => {
-          setPhotoChange(change);
-          clearErrors('prompt');
-        }}
-      />
+      <Section title={t('packs.item.promptPhoto')}>
+        <Card>
+          <PhotoField
+            photoFileName={item?.photoFileName}
+            change={photoChange}
+            onChange={change => {
+              setPhotoChange(change);
+              clearErrors('prompt');
+            }}
+          />
+        </Card>
+      </Section>
       {discardDialog}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ input: { minHeight: sizes.control } });
+const styles = StyleSheet.create({
+  input: { minHeight: sizes.control },
+  buttons: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});

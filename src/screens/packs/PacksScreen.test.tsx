@@ -21,7 +21,7 @@ test('a pack shows its due count and progress', async () => {
   });
   await press('Packs');
   expect(
-    screen.getByLabelText('Capitals, 2 items, 1 due, 1 solid, 1 slipping'),
+    screen.getByLabelText('Capitals, 2 items, 1 due, 1 slipping, 1 solid'),
   ).toBeVisible();
 });
 

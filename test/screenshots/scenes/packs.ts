@@ -63,6 +63,7 @@ export async function captureNewPack(capture) {
   await capture(page, 'item-photo');
   await press(page, 'Save and add another');
   await waitForText(page, '1 item added');
+  await capture(page, 'item-next');
   await typeText(page, 'Prompt', `${LONG_TITLE}. `.repeat(3));
   await typeText(page, 'Answer', `${LONG_TITLE}. `.repeat(3));
   await capture(page, 'item-long-text');
@@ -81,6 +82,11 @@ export async function captureSavedPack(capture) {
   await capture(page, 'detail');
   await press(page, 'Pack options');
   await capture(page, 'menu');
+  await press(page, 'Rename pack');
+  await waitForText(page, 'Save');
+  await capture(page, 'rename');
+  await press(page, 'Close');
+  await press(page, 'Pack options');
   await press(page, 'Delete pack');
   await waitForText(page, 'Cancel');
   await capture(page, 'delete');
