@@ -22,7 +22,9 @@ export function EventRow({ event }: { event: Event }): ReactElement {
   const isActive = useAppState(
     state => selectActiveEvent(state)?.id === event.id,
   );
-  const subtitle = `${formatEventDate(event.date)} · ${t('common.peopleCount', { count })}`;
+  // No-break spaces keep the count and its noun on one line.
+  const countText = t('common.peopleCount', { count }).replace(/ /g, '\u00a0');
+  const subtitle = `${formatEventDate(event.date)} · ${countText}`;
   return (
     <Card isPadded={false} style={styles.card}>
       <ListRow

@@ -19,6 +19,8 @@ export function EventSummary({ event }: { event: Event }): ReactElement {
   const isActive = useAppState(
     state => selectActiveEvent(state)?.id === eventId,
   );
+  // A provisional name and date would be final for whoever scanned them.
+  const canShowQrCode = !event.isProvisional;
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
@@ -53,10 +55,14 @@ export function EventSummary({ event }: { event: Event }): ReactElement {
         />
         <ListRow
           title={t('events.code.title')}
-          value={formatEventCode(event.code)}
+          subtitle={formatEventCode(event.code)}
           leading={<IconTile icon="qr-code-outline" />}
-          hasChevron
-          onPress={() => navigation.navigate('EventCode', { eventId })}
+          hasChevron={canShowQrCode}
+          onPress={
+            canShowQrCode
+              ? () => navigation.navigate('EventCode', { eventId })
+              : undefined
+          }
         />
       </RowGroup>
     </View>

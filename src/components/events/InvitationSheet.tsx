@@ -47,7 +47,7 @@ export function InvitationSheet({ invitation, onHidden }: Props): ReactElement {
       <RowGroup>
         <ListRow
           title={invitation.name}
-          subtitle={`${formatEventDate(invitation.date)} · ${formatEventCode(invitation.code)}`}
+          subtitle={`${formatEventDate(invitation.date)}\n${formatEventCode(invitation.code)}`}
           leading={<DateTile date={invitation.date} />}
         />
       </RowGroup>

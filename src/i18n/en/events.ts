@@ -8,7 +8,7 @@ export const events = {
   emptyTitle: 'No events yet',
   emptyMessage: 'Join one, and the cards you scan there stay together.',
   name: 'Event name',
-  namePlaceholder: 'Spring Offsite',
+  namePlaceholder: 'For example, Spring Offsite',
   date: 'Date',
   activeHint:
     'Cards you scan go into this event from the day before until the day after.',

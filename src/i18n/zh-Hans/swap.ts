@@ -40,7 +40,7 @@ export const swap: Translation<typeof english> = {
     deniedTitle: '相机权限已关闭',
     deniedMessage: '请在设置中允许使用相机，才能扫码。',
     unavailableTitle: '没有可用的相机',
-    unavailableMessage: '这台手机没有相机，或相机正被其他应用占用。',
+    unavailableMessage: '找不到相机，或相机正被占用。',
     addManually: '手动添加',
   },
   preview: {

@@ -40,7 +40,7 @@ export const swap: Translation<typeof english> = {
     deniedTitle: '相機權限已關閉',
     deniedMessage: '請在設定中允許使用相機，才能掃描。',
     unavailableTitle: '沒有可用的相機',
-    unavailableMessage: '這支手機沒有相機，或相機正由其他 App 使用。',
+    unavailableMessage: '找不到相機，或相機正在使用中。',
     addManually: '手動新增',
   },
   preview: {

@@ -92,11 +92,13 @@ export function EventDetailScreen({
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
-            icon="person"
-            title={t('events.detail.emptyTitle')}
-            message={t('events.detail.emptyMessage')}
-          />
+          <View style={styles.empty}>
+            <EmptyState
+              icon="person"
+              title={t('events.detail.emptyTitle')}
+              message={t('events.detail.emptyMessage')}
+            />
+          </View>
         }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
@@ -116,5 +118,6 @@ export function EventDetailScreen({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md },
   header: { gap: spacing.lg, marginBottom: spacing.sm },
+  empty: { paddingTop: spacing.lg },
   count: { marginHorizontal: spacing.xs },
 });

@@ -54,3 +54,10 @@ test("a person's card works in the event scanner", async () => {
   await press('Save');
   expect(await readStoredPeople(services)).toMatchObject([{ name: 'Mei Lin' }]);
 });
+
+test('an event joined by typed code shows the code but offers no QR code', async () => {
+  await openJoinEvent();
+  await joinByCode('K7Q2M9XA');
+  expect(screen.getByText('K7Q2 M9XA')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Event code/ })).toBeNull();
+});
