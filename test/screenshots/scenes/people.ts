@@ -50,6 +50,7 @@ export async function captureFilters(capture) {
   await press(page, 'Tag Design');
   await capture(page, 'no-results-in-tag');
   await press(page, 'Clear search');
+  await waitForText(page, 'Amara Okonjo');
   await capture(page, 'tag');
   await press(page, 'By box');
   await capture(page, 'by-box');
