@@ -53,7 +53,7 @@ export const practice = {
     itemQuestion: "What's the answer?",
     added: 'Added {{date}}',
     imageMissing: 'This image is missing',
-    early: 'Practising early: only Forgot changes the schedule.',
+    early: 'Nothing due: only Forgot changes the schedule.',
     minutes: '{{count}} min',
     days_one: '{{count}} day',
     days_other: '{{count}} days',

@@ -75,7 +75,7 @@ export const practice: Translation<typeof english> = {
   },
   summary: {
     title: '這回練習完成',
-    recalled: '{{total}} 個當中你想起了 {{recalled}} 個。',
+    recalled: '共 {{total}} 個，你想起了 {{recalled}} 個。',
     noneRecalled: '它們很快會再出現，多看幾次就記住了。',
     promoted: '{{count}} 個升了一盒',
     newlySolid: '{{count}} 個已熟記',

@@ -1,13 +1,15 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
+import { clamp } from '../../../domain/geometry';
 import { createStyles } from '../../../hooks/createStyles';
 import { useEntrance } from '../../../hooks/useEntrance';
 import { usePhotoUri } from '../../../hooks/usePhotoUri';
 import { radii, sizes, spacing } from '../../../theme/tokens';
-import { Card, Photo } from '../../ui';
+import { Card, MAX_FONT_SCALE, Photo } from '../../ui';
 
-/** Both leave room for the text panel and the footer without scrolling. */
-const MAX_PICTURE_ASPECT_RATIO = 1.1;
+/** Height divided by width. A face is cropped at the sides; a prompt image never is. */
+const MAX_PICTURE_ASPECT_RATIOS = { cover: 1.1, contain: 1 };
+/** Leaves room for the answer and the footer; larger text gets more of it. */
 const MAX_PICTURE_WINDOW_FRACTION = 0.46;
 const PANEL_WINDOW_FRACTION = 0.19;
 
@@ -61,8 +63,9 @@ export function CardLayout({
   const [isFileMissing, setIsFileMissing] = useState(false);
   const hasPhoto = uri !== undefined && !isFileMissing;
   const height = Math.min(
-    (window.width - 2 * spacing.md) * MAX_PICTURE_ASPECT_RATIO,
-    window.height * MAX_PICTURE_WINDOW_FRACTION,
+    (window.width - 2 * spacing.md) * MAX_PICTURE_ASPECT_RATIOS[contentFit],
+    (window.height * MAX_PICTURE_WINDOW_FRACTION) /
+      Math.sqrt(clamp(window.fontScale, 1, MAX_FONT_SCALE)),
   );
   return (
     <Card isPadded={false} style={styles.card}>

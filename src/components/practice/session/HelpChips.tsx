@@ -22,7 +22,7 @@ function HintChip({ letter }: { letter: string }): ReactElement {
   const hint = t('practice.session.startsWith', { letter });
   return (
     <Chip
-      icon="bulb-outline"
+      icon={isShown ? undefined : 'bulb-outline'}
       text={isShown ? hint : t('practice.session.hint')}
       isSelected={isShown}
       onPress={() => {
