@@ -5,12 +5,8 @@ import { commitChanges, readStoredTables, seedPerson } from './context';
 import { press, renderApp } from './renderApp';
 
 /** The buttons in the session's footer ignore taps when they first appear. */
-export async function waitForSessionButtons() {
-  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
-}
-
 export async function pressInSession(label) {
-  await waitForSessionButtons();
+  await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
   await press(label);
 }
 
