@@ -17,3 +17,11 @@ test('a descender does not change the font size', () => {
 test('a descender does not move the baseline', () => {
   expect(Math.abs(descending.baseline - plain.baseline)).toBeLessThan(1);
 });
+
+test('a box that includes part of a picture barely changes the font size', () => {
+  const tall = estimateFontMetrics({
+    text: 'Ana Ross',
+    box: { x: 0, y: 0, width: 172, height: 120 },
+  });
+  expect(tall.fontSize / plain.fontSize).toBeLessThan(1.2);
+});

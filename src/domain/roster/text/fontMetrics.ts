@@ -25,6 +25,8 @@ const WITHOUT_ASCENDER = /^[acegmnopqrsuvwxyz .,-]+$/;
 
 /** Box heights are small and noisy, so the estimate from the width counts more. */
 const WIDTH_WEIGHT = 0.7;
+/** A box that is taller than this, relative to its width, includes part of a picture. */
+const MAX_HEIGHT_RATIO = 1.5;
 
 export interface FontMetrics {
   fontSize: number;
@@ -52,8 +54,12 @@ export function estimateFontMetrics({ text, box }: TextLine): FontMetrics {
   }
   const descent = DESCENDER.test(text) ? DESCENT : 0;
   const ascent = WITHOUT_ASCENDER.test(text) ? X_HEIGHT : ASCENT;
+  const sizeFromWidth = box.width / getTextAdvance(text);
+  const sizeFromHeight = Math.min(
+    box.height / (ascent + descent),
+    MAX_HEIGHT_RATIO * sizeFromWidth,
+  );
   const fontSize =
-    (WIDTH_WEIGHT * box.width) / getTextAdvance(text) +
-    ((1 - WIDTH_WEIGHT) * box.height) / (ascent + descent);
+    WIDTH_WEIGHT * sizeFromWidth + (1 - WIDTH_WEIGHT) * sizeFromHeight;
   return { fontSize, baseline: bottom - descent * fontSize };
 }

@@ -9,6 +9,7 @@ test.each([
   ['a merged badge', 'Ana Ross Admin', 'Ana Ross'],
   ['pronouns', 'Ana Ross she/her', 'Ana Ross'],
   ['a credential', 'Ana Ross, Ph.D.', 'Ana Ross'],
+  ['a misread icon', '@ Ana Ross', 'Ana Ross'],
   ['an emoji', 'Ana Ross 🎉', 'Ana Ross'],
   ['an ellipsis', 'Ana Rosenb...', 'Ana Rosenb'],
   ['spaces between Chinese characters', '李 晓 东', '李晓东'],

@@ -12,7 +12,8 @@ const BRACKETED_TEXT = /\s*[([（【][^)\]）】]*(?:[)\]）】]|$)/g;
 const PRONOUNS = /[\s,]+(?:she|he|they|ze|xe) ?\/ ?[a-z/]+/i;
 const DETAIL_SEPARATOR =
   / [-–—/] |\s*[|｜•:：—]\s*| · ?|· |(?<=[\u3400-\u9fff])-| (?=\S*[@\d])/;
-const LEADING_SYMBOLS = /^[^\p{L}\d@#]+/u;
+/** A misread icon. The sign of a handle or a hashtag stays, since it marks no name. */
+const LEADING_SYMBOLS = /^(?:[^\p{L}\d@#]|[@#] )+/u;
 const TRAILING_SYMBOLS = /(?:[^\p{L}\p{M}\d.?!-]|\ufe0f|\.{2,})+$/u;
 const SPACE_BETWEEN_HAN = /([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g;
 /** "王芳 产品经理". Two characters on each side are one name: "欧阳 志明". */
