@@ -1,4 +1,5 @@
-import { useContext } from 'react';
+import { useContext, useMemo } from 'react';
+import { lruMemoize } from 'reselect';
 import { useStore } from 'zustand';
 import { StoreContext } from '../context/AppContextProvider';
 import type { AppState } from '../store/appStore';
@@ -11,5 +12,8 @@ export function useAppState<Value>(
   if (!store) {
     throw new Error('useAppState requires an AppContextProvider.');
   }
-  return useStore(store, selector);
+  // Screens hold different states, and would evict each other's result from a
+  // shared selector's cache on every render.
+  const memoizedSelector = useMemo(() => lruMemoize(selector), [selector]);
+  return useStore(store, memoizedSelector);
 }

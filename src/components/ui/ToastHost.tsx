@@ -90,5 +90,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 6px 16px rgba(0, 0, 0, 0.25)',
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: spacing.sm },
+  message: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 });
