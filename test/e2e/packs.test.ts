@@ -16,11 +16,14 @@ United States:Washington, D.C.|Uruguay:Montevideo|Vietnam:Hanoi|中国:北京|�
     .map(pair => pair.split(':'));
 const SESSION_SIZE = 20;
 
-async function createCapitalsPack(page) {
+async function createPack(page) {
   await press(page, 'Packs');
   await press(page, 'New pack');
   await typeText(page, 'Title', 'World capitals');
   await press(page, 'Create pack');
+}
+
+async function pasteCapitals(page) {
   await press(page, 'Paste a list');
   const spreadsheetText = [['Country', 'Capital'], ...CAPITALS]
     .map(cells => cells.join('\t'))
@@ -32,7 +35,8 @@ async function createCapitalsPack(page) {
 
 test('a pack of 50 pasted capitals can be practised and exported', async () => {
   const page = await openApp();
-  await createCapitalsPack(page);
+  await createPack(page);
+  await pasteCapitals(page);
 
   await press(page, 'Practise · 50 due');
   for (let index = 0; index < SESSION_SIZE; index += 1) {
@@ -51,4 +55,15 @@ test('a pack of 50 pasted capitals can be practised and exported', async () => {
   const text = await readFile(await download.path(), 'utf8');
   expect(text).toContain('World capitals');
   expect(CAPITALS.flat().filter(cell => !text.includes(cell))).toEqual([]);
+});
+
+test('"Save and add another" moves the focus to the prompt', async () => {
+  const page = await openApp();
+  await createPack(page);
+  await press(page, 'Add item');
+  await typeText(page, 'Prompt', 'Peru');
+  await typeText(page, 'Answer', 'Lima');
+  await press(page, 'Save and add another');
+  const focusedField = page.locator('textarea:focus');
+  expect(await focusedField.getAttribute('aria-label')).toBe('Prompt');
 });

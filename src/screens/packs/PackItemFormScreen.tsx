@@ -68,8 +68,8 @@ export function PackItemFormScreen({
     AccessibilityInfo.announceForAccessibility(t('packs.item.saved'));
     setAddedCount(count => count + 1);
     setPhotoChange(undefined);
+    reset(undefined, { keepFieldsRef: true });
     setFocus('prompt');
-    reset();
   }
 
   const save = useAction((onSaved: () => void) =>
