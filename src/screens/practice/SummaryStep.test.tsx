@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   answerCard,
   pressInSession,
@@ -6,7 +6,8 @@ import {
   seedDuePeople,
   seedPack,
 } from '../../../test/practice';
-import { press, pressInDialog } from '../../../test/renderApp';
+import { press, pressInDialog, renderApp } from '../../../test/renderApp';
+import { i18n } from '../../i18n';
 
 async function finishSession(names, ratingLabels) {
   await renderSession(context => seedDuePeople(context, names));
@@ -53,4 +54,16 @@ test('with 23 due, the summary continues with the last 3', async () => {
   await finishSession(names, Array(20).fill('Got it'));
   await pressInSession('Continue with the next 3');
   expect(screen.getByLabelText('Card 1 of 3')).toBeVisible();
+});
+
+test('it renders together with hidden screens that hold an older state', async () => {
+  await renderApp(context =>
+    seedPack(context, 'Capitals', [{ prompt: 'Peru', answer: 'Lima' }]),
+  );
+  await press('Packs');
+  await press(/^Capitals/);
+  await press('Practise · 1 due');
+  await answerCard('Got it');
+  await act(() => i18n.changeLanguage('zh-Hans'));
+  expect(screen.getByText('本轮完成')).toBeVisible();
 });
