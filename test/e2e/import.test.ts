@@ -80,6 +80,18 @@ test('Next walks through 30 names and keeps each in view', async () => {
   expect(await getControl(page, 'Name 30').inputValue()).toBe('Guest 30');
 });
 
+test('Save scrolls back to the first face without a name', async () => {
+  const page = await openGroupPhoto(30, 6);
+  await press(page, 'Name 1');
+  await page.mouse.wheel(0, 5000);
+  await getControl(page, 'Name 30').waitFor();
+  await press(page, 'Save 30 people');
+  await waitForVisibleCursor(page, 'Name 1');
+  expect(await page.getByRole('alert').first().innerText()).toBe(
+    'Fill this in to save',
+  );
+});
+
 test('dragging the crop square moves it', async () => {
   const { before, after } = await dragCrop(
     await openCrop(),

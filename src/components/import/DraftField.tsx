@@ -40,6 +40,9 @@ export function DraftField({
     }
   }, [focus, isFocusRequested]);
 
+  // A field that is unmounted with the cursor in it gets no blur event.
+  useEffect(() => () => focus.markBlurred(id), [focus, id]);
+
   function focusNextName() {
     const nextId = focus.findAdjacentId(id, 1);
     if (nextId === undefined) {

@@ -12,11 +12,6 @@ interface FocusState {
   request?: { id: number; field: DraftTextField };
 }
 
-/** Selects the row that holds the cursor or is about to. */
-export function selectActiveId(state: FocusState): number | undefined {
-  return state.request?.id ?? state.focusedId;
-}
-
 /** Moves the cursor between the rows of a review and keeps its row in view. */
 export class DraftFocus {
   readonly store = createStore<FocusState>(() => ({}));
@@ -40,8 +35,11 @@ export class DraftFocus {
   }
 
   setViewportHeight(height: number): void {
+    const hasShrunk = height < this.viewportHeight;
     this.viewportHeight = height;
-    this.scrollToActiveRow();
+    if (hasShrunk) {
+      this.scrollToActiveRow();
+    }
   }
 
   /** Returns the row `offset` rows after the row `id` in the list. */
@@ -50,9 +48,10 @@ export class DraftFocus {
     return ids[ids.indexOf(id) + offset];
   }
 
-  /** Brings the active row into view, which mounts it, by the shortest scroll. */
+  /** Shows the row that has or awaits the cursor, by the shortest scroll. */
   scrollToActiveRow(): void {
-    const id = selectActiveId(this.store.getState());
+    const { request, focusedId } = this.store.getState();
+    const id = request?.id ?? focusedId;
     const list = this.listRef.current;
     const index = this.getItems().findIndex(item => item === id);
     const layout = index >= 0 ? list?.getLayout(index) : undefined;

@@ -1,9 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { spacing } from '../../theme/tokens';
-import { selectActiveId, type DraftFocus } from './DraftFocus';
 import {
   isDraftId,
   selectListItems,
@@ -23,17 +21,6 @@ function getItemType(item: DraftListItem): string {
   return isDraftId(item) ? 'draft' : 'source';
 }
 
-/** A component of its own, so that moving the cursor does not render the list. */
-function ActiveRowScroller({ focus }: { focus: DraftFocus }): null {
-  const activeId = useStore(focus.store, selectActiveId);
-  useEffect(() => {
-    // A row that was just added has no layout until the next frame.
-    const frame = requestAnimationFrame(() => focus.scrollToActiveRow());
-    return () => cancelAnimationFrame(frame);
-  }, [activeId, focus]);
-  return null;
-}
-
 interface Props {
   review: Review;
   /** Shown below the last row. */
@@ -43,6 +30,20 @@ interface Props {
 export function DraftList({ review, children }: Props): ReactElement {
   const { kind, batch, focus } = review;
   const items = useBatchState(batch, state => selectListItems(state, kind));
+
+  useEffect(() => {
+    let frame = 0;
+    const unsubscribe = focus.store.subscribe(() => {
+      cancelAnimationFrame(frame);
+      // A row that was just added has no layout until the next frame.
+      frame = requestAnimationFrame(() => focus.scrollToActiveRow());
+    });
+    return () => {
+      unsubscribe();
+      cancelAnimationFrame(frame);
+    };
+  }, [focus]);
+
   return (
     // The keyboard shrinks this view, which can hide the row being typed in.
     <View
@@ -68,7 +69,6 @@ export function DraftList({ review, children }: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
-      <ActiveRowScroller focus={focus} />
     </View>
   );
 }

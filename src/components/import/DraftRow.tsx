@@ -46,15 +46,21 @@ export function DraftRow({ review, id }: Props): ReactElement {
       </Touchable>
       {/* The key stops a recycled row from keeping the previous person's cursor. */}
       <View key={id} style={styles.fields}>
-        <View style={styles.nameLine}>
-          <View style={styles.fields}>
+        <DraftField
+          review={review}
+          draft={draft}
+          field="name"
+          autoCapitalize="words"
+          autoCorrect={false}
+          style={styles.name}
+        />
+        <View style={styles.noteLine}>
+          <View style={styles.noteField}>
             <DraftField
               review={review}
               draft={draft}
-              field="name"
-              autoCapitalize="words"
-              autoCorrect={false}
-              style={styles.name}
+              field="note"
+              style={styles.note}
             />
           </View>
           <IconButton
@@ -64,22 +70,14 @@ export function DraftRow({ review, id }: Props): ReactElement {
             onPress={() => actions.removeRows([id])}
           />
         </View>
-        <View style={styles.details}>
-          <DraftField
-            review={review}
-            draft={draft}
-            field="note"
-            style={styles.note}
-          />
-          {duplicateKind && (
-            <View style={styles.badge}>
-              <Badge
-                tone="slipping"
-                label={t(`imports.duplicates.${duplicateKind}`)}
-              />
-            </View>
-          )}
-        </View>
+        {duplicateKind && (
+          <View style={styles.badge}>
+            <Badge
+              tone="slipping"
+              label={t(`imports.duplicates.${duplicateKind}`)}
+            />
+          </View>
+        )}
       </View>
     </Card>
   );
@@ -92,7 +90,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
     gap: spacing.sm,
     marginBottom: spacing.sm,
     paddingTop: spacing.sm,
-    paddingLeft: spacing.sm,
+    paddingHorizontal: spacing.sm,
   },
   marked: { borderColor: tones.slipping.fill },
   photoFrame: {
@@ -107,11 +105,16 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE },
   fields: { flex: 1 },
-  nameLine: { flexDirection: 'row', alignItems: 'flex-start' },
   name: { minHeight: sizes.touchTarget, borderRadius: radii.md },
-  details: { paddingRight: spacing.sm },
+  noteLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -spacing.xs,
+  },
+  noteField: { flex: 1 },
   note: {
     minHeight: sizes.touchTarget,
+    paddingRight: 0,
     borderColor: 'transparent',
     outlineWidth: 0,
     backgroundColor: 'transparent',

@@ -29,35 +29,41 @@ export function SaveFooter({
       .filter(draft => draft.areIssuesShown && draft.name.trim() === '')
       .map(draft => draft.id),
   );
+  const duplicateIds = useBatchState(batch, state => [
+    ...state.duplicates.keys(),
+  ]);
   const isRowFocused = useStore(
     focus.store,
     state => state.focusedId !== undefined,
   );
-  // On a small phone, the keyboard leaves room for one row and one button.
+  // On a small phone, the keyboard leaves no room for a row and the whole footer.
   const isTyping = useIsKeyboardVisible() && isRowFocused;
-  const removeButton = unnamedIds.length > 0 && (
-    <Button
-      variant="plain"
-      label={t('imports.removeUnnamed', { count: unnamedIds.length })}
-      onPress={() => actions.removeRows(unnamedIds)}
-    />
-  );
-  const saveButton = (
-    <Button
-      label={count > 0 ? t('imports.save', { count }) : t('common.save')}
-      isDisabled={count === 0}
-      isPending={isSaving}
-      onPress={onSave}
-    />
-  );
-  if (isTyping) {
-    return removeButton || saveButton;
-  }
   return (
     <>
-      {removeButton}
-      <BatchGroupChips groups={groups} onChange={onChangeGroups} />
-      {saveButton}
+      {unnamedIds.length > 0 && (
+        <Button
+          variant="secondary"
+          label={t('imports.removeUnnamed', { count: unnamedIds.length })}
+          onPress={() => actions.removeRows(unnamedIds)}
+        />
+      )}
+      {duplicateIds.length > 0 && !isTyping && (
+        <Button
+          variant="secondary"
+          icon="copy-outline"
+          label={t('imports.duplicates.remove', { count: duplicateIds.length })}
+          onPress={() => actions.removeRows(duplicateIds)}
+        />
+      )}
+      {!isTyping && (
+        <BatchGroupChips groups={groups} onChange={onChangeGroups} />
+      )}
+      <Button
+        label={count > 0 ? t('imports.save', { count }) : t('common.save')}
+        isDisabled={count === 0}
+        isPending={isSaving}
+        onPress={onSave}
+      />
     </>
   );
 }

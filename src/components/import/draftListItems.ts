@@ -25,3 +25,8 @@ export function selectListItems(
   }
   return sections.flat();
 }
+
+/** False before picking, and while the picked images have given nothing to show. */
+export function selectHasReview(state: BatchState, kind: ImportKind): boolean {
+  return state.drafts.length > 0 || selectListItems(state, kind).length > 0;
+}

@@ -10,6 +10,7 @@ import type { LocalImage } from '../../services/images';
 import type { ImageWorkspace } from '../../usecases/images/ImageWorkspace';
 import type { DraftBatch } from '../../usecases/import/DraftBatch';
 import { importImages } from '../../usecases/import/importImages';
+import { selectHasReview } from './draftListItems';
 import { IMPORT_KINDS, type ImportKind } from './importKinds';
 
 export interface ReadingProgress {
@@ -67,6 +68,10 @@ export function useImagePicking(
     reportPickResult(result);
     if (result.status !== 'picked') {
       return;
+    }
+    // A retry replaces the failed attempt and its messages.
+    if (!selectHasReview(batch.getState(), kind)) {
+      batch.clearSources();
     }
     const imageCount = batch.getState().sources.length + result.images.length;
     if (imageCount > MAX_IMPORT_IMAGE_COUNT) {

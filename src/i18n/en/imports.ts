@@ -13,12 +13,8 @@ export const imports = {
   duplicates: {
     saved: 'Name already saved',
     repeated: 'Listed twice',
-    notice_one:
-      '{{count}} row may be a duplicate. Keep it if it is a different person.',
-    notice_other:
-      '{{count}} rows may be duplicates. Keep any that are different people.',
-    remove_one: 'Remove {{count}} duplicate',
-    remove_other: 'Remove {{count}} duplicates',
+    remove_one: 'Remove {{count}} likely duplicate',
+    remove_other: 'Remove {{count}} likely duplicates',
   },
   row: {
     nameLabel: 'Name {{number}}',
@@ -40,7 +36,7 @@ export const imports = {
     choose: 'Choose photos',
     addAnother: 'Add more photos',
     reading: 'Finding faces in photo {{number}} of {{total}}',
-    hint: 'Tap a face to leave it out, then name the rest.',
+    hint: 'Tap a face to leave it out. Name the rest.',
     skipped: 'Photo {{number}} was skipped. {{reason}}.',
     face: 'Face {{number}}',
     keptCount_one: '{{keptCount}} of {{count}} face',
@@ -65,7 +61,11 @@ export const imports = {
     noNames: 'No names found',
     noNamesMessage:
       'Try a sharper screenshot that shows the names, or type them in.',
-    noNamesIn: 'No names found in screenshot {{number}}.',
+    warnings: {
+      empty: 'No names found in screenshot {{number}}.',
+      incomplete:
+        "Part of screenshot {{number}} couldn't be read. Check for missing people.",
+    },
     addManually: 'Add manually',
     addRow: 'Add row',
     cropFromSource: 'Crop from the screenshot',

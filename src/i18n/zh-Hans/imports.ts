@@ -13,8 +13,7 @@ export const imports: Translation<typeof english> = {
   duplicates: {
     saved: '已有同名人物',
     repeated: '重复出现',
-    notice_other: '有 {{count}} 行可能重复。如果只是同名，可以保留。',
-    remove_other: '移除 {{count}} 个重复项',
+    remove_other: '移除 {{count}} 个疑似重复项',
   },
   row: {
     nameLabel: '姓名 {{number}}',
@@ -36,7 +35,7 @@ export const imports: Translation<typeof english> = {
     choose: '选择照片',
     addAnother: '添加更多照片',
     reading: '正在查找人脸：第 {{number}} 张，共 {{total}} 张',
-    hint: '点按人脸可取消选择，再为其余的人填写姓名。',
+    hint: '点按人脸可取消选择，其余请填写姓名。',
     skipped: '已跳过第 {{number}} 张照片：{{reason}}。',
     face: '人脸 {{number}}',
     keptCount_other: '已选 {{keptCount}} 人，共 {{count}} 人',
@@ -58,7 +57,10 @@ export const imports: Translation<typeof english> = {
     skipped: '已跳过第 {{number}} 张截图：{{reason}}。',
     noNames: '未找到姓名',
     noNamesMessage: '请换一张能看清姓名的截图，或手动输入。',
-    noNamesIn: '第 {{number}} 张截图中未找到姓名。',
+    warnings: {
+      empty: '第 {{number}} 张截图中未找到姓名。',
+      incomplete: '第 {{number}} 张截图有一部分无法识别，请检查是否有遗漏。',
+    },
     addManually: '手动添加',
     addRow: '添加一行',
     cropFromSource: '从截图中裁剪',

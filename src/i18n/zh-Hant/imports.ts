@@ -13,8 +13,7 @@ export const imports: Translation<typeof english> = {
   duplicates: {
     saved: '已有同名人物',
     repeated: '重複出現',
-    notice_other: '有 {{count}} 列可能重複。如果只是同名，可以保留。',
-    remove_other: '移除 {{count}} 個重複項目',
+    remove_other: '移除 {{count}} 個疑似重複項目',
   },
   row: {
     nameLabel: '姓名 {{number}}',
@@ -36,7 +35,7 @@ export const imports: Translation<typeof english> = {
     choose: '選擇照片',
     addAnother: '新增更多照片',
     reading: '正在尋找人臉：第 {{number}} 張，共 {{total}} 張',
-    hint: '點一下人臉可取消選取，再為其餘的人填寫姓名。',
+    hint: '點一下人臉可取消選取，其餘請填姓名。',
     skipped: '已略過第 {{number}} 張照片：{{reason}}。',
     face: '人臉 {{number}}',
     keptCount_other: '已選 {{keptCount}} 人，共 {{count}} 人',
@@ -58,7 +57,10 @@ export const imports: Translation<typeof english> = {
     skipped: '已略過第 {{number}} 張截圖：{{reason}}。',
     noNames: '找不到姓名',
     noNamesMessage: '請換一張能看清姓名的截圖，或手動輸入。',
-    noNamesIn: '第 {{number}} 張截圖中找不到姓名。',
+    warnings: {
+      empty: '第 {{number}} 張截圖中找不到姓名。',
+      incomplete: '第 {{number}} 張截圖有一部分無法辨識，請檢查是否有遺漏。',
+    },
     addManually: '手動新增',
     addRow: '新增一列',
     cropFromSource: '從截圖中裁切',

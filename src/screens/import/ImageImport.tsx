@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { BatchGroups } from '../../components/import/BatchGroupChips';
 import { DraftList } from '../../components/import/DraftList';
-import { selectListItems } from '../../components/import/draftListItems';
+import { selectHasReview } from '../../components/import/draftListItems';
 import {
   IMPORT_KINDS,
   type ImportKind,
@@ -42,10 +42,7 @@ function ImageImport({ kind }: { kind: ImportKind }): ReactElement {
     workspace,
   );
   const [groups, setGroups] = useState<BatchGroups>({ tags: [] });
-  const hasReview = useBatchState(
-    batch,
-    state => state.drafts.length > 0 || selectListItems(state, kind).length > 0,
-  );
+  const hasReview = useBatchState(batch, state => selectHasReview(state, kind));
   const { discardDialog, allowLeaving } = useLeaveGuard(
     useBatchState(batch, state => state.keptDrafts.length > 0),
   );

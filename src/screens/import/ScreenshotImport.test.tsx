@@ -93,7 +93,7 @@ test('a marked namesake is saved unless removed', async () => {
 
 test('one tap removes every marked row', async () => {
   await importScreenshots([roster, roster]);
-  await press('Remove 3 duplicates');
+  await press('Remove 3 likely duplicates');
   expect(listShownNames()).toEqual(NAMES);
 });
 
@@ -123,6 +123,28 @@ test('a screenshot without names offers to add a row manually', async () => {
   expect(await readStoredPeople(services)).toMatchObject([
     { name: 'Ana Silva' },
   ]);
+});
+
+test('a screenshot without names among others is reported', async () => {
+  await importScreenshots([roster, createRosterScreenshot([])]);
+  expect(screen.getByText('No names found in screenshot 2.')).toBeOnTheScreen();
+});
+
+test('a detector failure beside found rows is reported', async () => {
+  const services = await importScreenshots({ status: 'cancelled' });
+  jest
+    .spyOn(services.faceFinder, 'findFaces')
+    .mockRejectedValue(new Error('Face detection failed'));
+  services.photoPicker.queueResult([roster]);
+  await press('Choose screenshots');
+  expect(screen.getByText(/^Part of screenshot 1/)).toBeOnTheScreen();
+});
+
+test('a retry clears the message of the failed attempt', async () => {
+  const services = await importScreenshots([createRosterScreenshot([])]);
+  services.photoPicker.queueResult([roster]);
+  await press('Choose screenshots');
+  expect(screen.queryByText(/No names found/)).toBeNull();
 });
 
 test('a name over the limit blocks saving and takes the cursor', async () => {

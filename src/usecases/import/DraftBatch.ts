@@ -47,6 +47,11 @@ export class DraftBatch {
     this.addDrafts(rows.map(row => ({ ...row, sourceNumber: number })));
   }
 
+  /** Call it only while there is no draft, since drafts refer to their source. */
+  clearSources(): void {
+    this.store.setState({ sources: [] });
+  }
+
   /** Returns the ID of the new draft. */
   addDraft(fields: Partial<DraftFields> = {}): number {
     this.addDrafts([{ name: '', note: '', ...fields }]);

@@ -9,6 +9,8 @@ export interface ImportSource {
   number: number;
   image?: LocalImage;
   error?: unknown;
+  /** `empty` if no one was found; `incomplete` if a detector failed on part of it. */
+  warning?: 'empty' | 'incomplete';
 }
 
 export interface DraftFields {

@@ -1,7 +1,7 @@
 import { MAX_BATCH_SIZE } from '../../domain/limits';
 import type { LocalImage } from '../../services/images';
 import type { DraftBatch } from './DraftBatch';
-import type { DraftFields } from './drafts';
+import type { DraftFields, ImportSource } from './drafts';
 import type { RecognitionJob, Suggestion, SuggestPeople } from './suggestions';
 
 /** The share of one image's progress that recognition takes; cropping takes the rest. */
@@ -49,9 +49,9 @@ async function readImage(
   batch: DraftBatch,
   suggestPeople: SuggestPeople,
   pickedImage: LocalImage,
-): Promise<{ image: LocalImage; rows: DraftFields[] }> {
+): Promise<Omit<ImportSource, 'number'> & { rows: DraftFields[] }> {
   const image = await job.workspace.createUprightImage(pickedImage);
-  const suggestions = await suggestPeople(
+  const { suggestions, hasDetectorFailed } = await suggestPeople(
     createStepJob(job, 0, RECOGNITION_SHARE),
     image,
   );
@@ -64,10 +64,11 @@ async function readImage(
     RECOGNITION_SHARE,
     1 - RECOGNITION_SHARE,
   );
-  return {
-    image,
-    rows: await cropSuggestions(croppingJob, image, suggestions),
-  };
+  const rows = await cropSuggestions(croppingJob, image, suggestions);
+  if (rows.length === 0) {
+    return { image, rows, warning: 'empty' };
+  }
+  return { image, rows, warning: hasDetectorFailed ? 'incomplete' : undefined };
 }
 
 /**

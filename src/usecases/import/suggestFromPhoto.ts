@@ -3,10 +3,16 @@ import { sortInReadingOrder } from '../../domain/import/readingOrder';
 import type { SuggestPeople } from './suggestions';
 
 export const suggestFromPhoto: SuggestPeople = async ({ services }, image) => {
-  const faces = await services.faceFinder.findFaces(image).catch(() => []);
-  return sortInReadingOrder(faces).map(face => ({
+  const faces = await services.faceFinder
+    .findFaces(image)
+    .catch(() => undefined);
+  if (!faces) {
+    return { suggestions: [], hasDetectorFailed: true };
+  }
+  const suggestions = sortInReadingOrder(faces).map(face => ({
     name: '',
     face,
     square: getFaceCrop(face, PHOTO_CROP_SCALE, faces, image),
   }));
+  return { suggestions, hasDetectorFailed: false };
 };

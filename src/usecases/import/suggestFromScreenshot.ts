@@ -13,10 +13,19 @@ import type { RecognitionJob, SuggestPeople } from './suggestions';
 async function detectInTiles(
   { services, workspace, signal, reportProgress }: RecognitionJob,
   image: LocalImage,
-): Promise<{ faces: Rectangle[]; lines: TextLine[] }> {
+): Promise<{
+  faces: Rectangle[];
+  lines: TextLine[];
+  hasDetectorFailed: boolean;
+}> {
   const tiles = listTiles(image);
   const faceResults: TileDetections<{ box: Rectangle }>[] = [];
   const lineResults: TileDetections<TextLine>[] = [];
+  let hasDetectorFailed = false;
+  function recordFailure() {
+    hasDetectorFailed = true;
+    return [];
+  }
   for (const tile of tiles) {
     if (signal.aborted) {
       break;
@@ -26,8 +35,8 @@ async function detectInTiles(
         ? image
         : await workspace.cropImage(image, tile, Infinity);
     const [faces, lines] = await Promise.all([
-      services.faceFinder.findFaces(tileImage).catch(() => []),
-      services.textReader.readLines(tileImage).catch(() => []),
+      services.faceFinder.findFaces(tileImage).catch(recordFailure),
+      services.textReader.readLines(tileImage).catch(recordFailure),
     ]);
     faceResults.push({ tile, detections: faces.map(box => ({ box })) });
     lineResults.push({ tile, detections: lines });
@@ -36,15 +45,16 @@ async function detectInTiles(
   return {
     faces: mergeTileDetections(faceResults).map(({ box }) => box),
     lines: mergeTileDetections(lineResults),
+    hasDetectorFailed,
   };
 }
 
 export const suggestFromScreenshot: SuggestPeople = async (job, image) => {
-  const { faces, lines } = await detectInTiles(job, image);
+  const { faces, lines, hasDetectorFailed } = await detectInTiles(job, image);
   const { width, height } = image;
   // A name or a neighbour in the crop would give the answer away in practice.
   const obstacles = [...faces, ...lines.map(line => line.box)];
-  return suggestRosterRows({ width, height, faces, lines }).map(
+  const suggestions = suggestRosterRows({ width, height, faces, lines }).map(
     ({ name, note, faceIndex }) => {
       const face = faceIndex === null ? undefined : faces[faceIndex];
       const square =
@@ -52,4 +62,5 @@ export const suggestFromScreenshot: SuggestPeople = async (job, image) => {
       return { name, note, face, square };
     },
   );
+  return { suggestions, hasDetectorFailed };
 };

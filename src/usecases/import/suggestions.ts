@@ -12,6 +12,11 @@ export interface Suggestion {
   square?: Rectangle;
 }
 
+export interface RecognitionResult {
+  suggestions: Suggestion[];
+  hasDetectorFailed: boolean;
+}
+
 export interface RecognitionJob {
   services: Services;
   workspace: ImageWorkspace;
@@ -20,8 +25,8 @@ export interface RecognitionJob {
   reportProgress(progress: number): void;
 }
 
-/** Finds the people in an upright `image`. A failed detector reads as finding none. */
+/** Finds the people in an upright `image`. A failed detector does not reject. */
 export type SuggestPeople = (
   job: RecognitionJob,
   image: LocalImage,
-) => Promise<Suggestion[]>;
+) => Promise<RecognitionResult>;

@@ -34,7 +34,10 @@ export async function capturePhotoStart(capture) {
   await capture(page, 'photo-unreadable');
   const photo = await drawGroupPhoto(page, 2, 2);
   await fixDetections(page, { faces: [] });
-  await pressAndChooseFiles(page, 'Choose photos', photo.file);
+  await pressAndChooseFiles(page, 'Choose photos', [
+    UNREADABLE_FILE,
+    photo.file,
+  ]);
   await waitForText(page, 'No faces found; crop manually');
   await capture(page, 'photo-no-faces');
 }
@@ -84,7 +87,7 @@ export async function captureScreenshotReview(capture) {
   await press(page, 'Close');
   await typeText(page, 'Name 2', 'Camille van Doorn');
   await capture(page, 'screenshot-duplicate');
-  await press(page, 'Remove 1 duplicate');
+  await press(page, 'Remove 1 likely duplicate');
   await capture(page, 'screenshot-undo');
   await press(page, 'Undo');
   await typeText(page, 'Name 2', 'Keiko Dufresne-Featherstonehaugh '.repeat(3));
