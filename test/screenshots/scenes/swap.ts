@@ -30,12 +30,18 @@ async function scanPayload(page, fields) {
   await scanImage(page, await createQrImage(payload));
 }
 
+async function saveMyCard(page) {
+  await press(page, 'Save');
+  await waitForText(page, 'Saved your card');
+  await waitForToastToHide(page, 'Saved your card');
+}
+
 function waitForToastToHide(page, message) {
   return page.getByText(message).waitFor({ state: 'hidden' });
 }
 
 export async function captureMyCard(capture) {
-  const page = await openSwapCards({ sampleCount: 8, deviceScaleFactor: 2 });
+  const page = await openSwapCards({ sampleCount: 8 });
   await capture(page, 'no-card');
   await press(page, 'Create my card');
   await press(page, 'Save');
@@ -46,8 +52,9 @@ export async function captureMyCard(capture) {
     photoFile: await createPortraitFile(page, 'Mei Lin'),
   });
   await capture(page, 'form');
-  await press(page, 'Save');
-  await waitForToastToHide(page, 'Saved your card');
+  await saveMyCard(page);
+  // A wide window renders the code with enough pixels per module to decode.
+  await page.setViewportSize({ width: 512, height: 844 });
   const codeImage = await captureMyCardCode(page);
   await capture(page, 'my-card');
   await press(page, /^Include my photo/);
@@ -72,8 +79,7 @@ export async function captureMyCard(capture) {
   await press(page, 'Edit my card');
   await typeText(page, 'Name', LONG_NAME);
   await typeText(page, 'Note', LONG_NOTE);
-  await press(page, 'Save');
-  await waitForToastToHide(page, 'Saved your card');
+  await saveMyCard(page);
   await capture(page, 'long-card');
 
   // Simulates an encoder whose smallest output exceeds the payload limit.
@@ -82,8 +88,7 @@ export async function captureMyCard(capture) {
   );
   await press(page, 'Edit my card');
   await typeText(page, 'Name', 'Mei Lin');
-  await press(page, 'Save');
-  await waitForToastToHide(page, 'Saved your card');
+  await saveMyCard(page);
   await capture(page, 'photo-too-large');
 }
 
