@@ -1,3 +1,4 @@
+import type { RecordTable } from '../domain/RecordTable';
 import {
   TABLE_NAMES,
   TABLES,
@@ -52,7 +53,8 @@ export function listDependentDeletions(
 ): RowChange[] {
   const { people = [], packItems = [], packs = [] } = remove;
   const packItemIds = packs.flatMap(packId =>
-    [...tables.packItems.values()]
+    tables.packItems
+      .listRecords()
       .filter(item => item.packId === packId)
       .map(item => item.id),
   );
@@ -64,26 +66,19 @@ export function listDependentDeletions(
   ];
 }
 
-/** Returns new maps for the tables that `rows` change. */
+/** Returns new versions of the tables that `rows` change. */
 export function applyRowChanges(
   tables: Tables,
   rows: readonly RowChange[],
 ): Partial<Tables> {
-  const changedTables: { [Name in TableName]?: Map<string, unknown> } = {};
-  for (const { table, id, record } of rows) {
-    if (table === 'reviewLogs') {
-      continue;
-    }
-    const records = (changedTables[table] ??= new Map<string, unknown>(
-      tables[table],
-    ));
-    if (record) {
-      records.set(id, record);
-    } else {
-      records.delete(id);
-    }
-  }
-  return changedTables as Partial<Tables>;
+  const entries = TABLE_NAMES.flatMap(name => {
+    const updates = rows.filter(row => row.table === name);
+    const table: RecordTable<object> = tables[name];
+    return updates.length > 0 && name !== 'reviewLogs'
+      ? [[name, table.applyUpdates(updates)]]
+      : [];
+  });
+  return Object.fromEntries(entries);
 }
 
 export function getPhotoFileName(

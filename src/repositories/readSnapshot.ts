@@ -2,7 +2,7 @@ import type { KeyValueStore } from '../services/storage';
 import { splitIntoBatches } from './batches';
 import { getRecordKey, QUARANTINE_NAMESPACE, TOMBSTONE } from './keys';
 import {
-  createEmptyTables,
+  createMutableTables,
   parseRecord,
   TABLE_NAMES,
   TABLES,
@@ -95,7 +95,7 @@ export async function readSnapshot(
 ): Promise<Snapshot> {
   const keyGroups = groupKeys(keys);
   const snapshot: Snapshot = {
-    tables: createEmptyTables(),
+    tables: createMutableTables(),
     corruptRows: new Map(),
     quarantinedKeys: keyGroups[QUARANTINE_NAMESPACE] ?? [],
     obsoleteKeys: [],

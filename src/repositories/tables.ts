@@ -21,6 +21,7 @@ import {
   type ReviewLog,
   type Settings,
 } from '../domain/records';
+import { RecordTable } from '../domain/RecordTable';
 
 export interface TableRecords {
   people: Person;
@@ -69,16 +70,28 @@ export const TABLE_NAMES = Object.keys(TABLES) as TableName[];
 
 /** Records by ID. `reviewLogs` is always empty: logs are read one at a time. */
 export type Tables = {
-  [Name in TableName]: ReadonlyMap<string, TableRecords[Name]>;
+  [Name in TableName]: RecordTable<TableRecords[Name]>;
 };
 
 export type MutableTables = {
   [Name in TableName]: Map<string, TableRecords[Name]>;
 };
 
-export function createEmptyTables(): MutableTables {
+export function createMutableTables(): MutableTables {
   const entries = TABLE_NAMES.map(name => [name, new Map()]);
   return Object.fromEntries(entries);
+}
+
+export function freezeTables(tables: MutableTables): Tables {
+  const entries = TABLE_NAMES.map(name => [
+    name,
+    RecordTable.fromMap<object>(tables[name]),
+  ]);
+  return Object.fromEntries(entries);
+}
+
+export function createEmptyTables(): Tables {
+  return freezeTables(createMutableTables());
 }
 
 /** Returns undefined if `json` is not a valid record of table `name`. */

@@ -1,9 +1,7 @@
 import type { Event, Pack, PackItem, Person } from '../records';
 import { formatField } from './formatField';
 
-export interface ExportRecords {
-  people: ReadonlyMap<string, Person>;
-  events: ReadonlyMap<string, Event>;
+interface PackRecords {
   packs: ReadonlyMap<string, Pack>;
   packItems: ReadonlyMap<string, PackItem>;
 }
@@ -46,24 +44,19 @@ function formatBlock(fields: [label: string, value?: string][]): string {
     .join('\n');
 }
 
-function listPersonBlocks(
-  { people, events }: ExportRecords,
+export function formatPerson(
+  person: Person,
+  events: ReadonlyMap<string, Event>,
   { labels, listSeparator }: ExportStrings,
-): string[] {
-  return [...people.values()]
-    .sort((first, second) =>
-      compareStrings(first.searchKey.sortKey, second.searchKey.sortKey),
-    )
-    .map(person =>
-      formatBlock([
-        [labels.name, person.name],
-        [labels.altName, person.altName],
-        [labels.pinyin, person.pinyin],
-        [labels.event, person.eventId && events.get(person.eventId)?.name],
-        [labels.tags, person.tags.join(listSeparator)],
-        [labels.note, person.note],
-      ]),
-    );
+): string {
+  return formatBlock([
+    [labels.name, person.name],
+    [labels.altName, person.altName],
+    [labels.pinyin, person.pinyin],
+    [labels.event, person.eventId && events.get(person.eventId)?.name],
+    [labels.tags, person.tags.join(listSeparator)],
+    [labels.note, person.note],
+  ]);
 }
 
 function formatPackItem(
@@ -77,7 +70,7 @@ function formatPackItem(
 }
 
 function listPackBlocks(
-  { packs, packItems }: ExportRecords,
+  { packs, packItems }: PackRecords,
   strings: ExportStrings,
 ): string[] {
   const items = [...packItems.values()].sort(
@@ -97,14 +90,15 @@ function addHeading(heading: string, blocks: string[]): string[] {
   return blocks.length > 0 ? [`${heading}\n${HEADING_RULE}`, ...blocks] : [];
 }
 
-/** Lists people by name, then packs by age, as blocks separated by a blank line. */
+/** Lists `personBlocks`, then packs by age, as blocks separated by a blank line. */
 export function buildExportText(
-  records: ExportRecords,
+  personBlocks: string[],
+  records: PackRecords,
   strings: ExportStrings,
 ): string {
   const blocks = [
     `${strings.title}\n${strings.notice}`,
-    ...addHeading(strings.peopleHeading, listPersonBlocks(records, strings)),
+    ...addHeading(strings.peopleHeading, personBlocks),
     ...addHeading(strings.packsHeading, listPackBlocks(records, strings)),
   ];
   return `${blocks.join('\n\n')}\n`;

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { RecordTable } from '../RecordTable';
 import { buildSearchKey } from '../search';
 import { comparePeople, sortPeople } from './sortPeople';
 
@@ -8,7 +9,7 @@ function createPerson(id, name, pinyin) {
 
 function sortNames(people) {
   const table = new Map(people.map(person => [person.id, person]));
-  return sortPeople(table).list.map(person => person.name);
+  return sortPeople(RecordTable.fromMap(table)).list.map(person => person.name);
 }
 
 test('sorts Chinese names by pinyin among Latin names', () => {
@@ -39,11 +40,13 @@ test('updating a sorted list equals sorting from scratch', () => {
   });
   fc.assert(
     fc.property(fc.array(fc.array(change)), commits => {
-      let sorted = sortPeople(new Map());
+      let sorted = sortPeople(RecordTable.fromMap(new Map()));
       for (const changes of commits) {
-        const table = new Map(sorted.table);
-        changes.forEach(({ id, name }) =>
-          name ? table.set(id, createPerson(id, name)) : table.delete(id),
+        const table = sorted.table.applyUpdates(
+          changes.map(({ id, name }) => ({
+            id,
+            record: name ? createPerson(id, name) : undefined,
+          })),
         );
         sorted = sortPeople(table, sorted);
         expect(sorted.list).toEqual([...table.values()].sort(comparePeople));

@@ -1,12 +1,11 @@
 import type { Person } from '../records';
+import type { RecordTable } from '../RecordTable';
 
 /** A table of people and the same people in list order. */
 export interface SortedPeople {
-  table: ReadonlyMap<string, Person>;
+  table: RecordTable<Person>;
   list: readonly Person[];
 }
-
-export const NO_SORTED_PEOPLE: SortedPeople = { table: new Map(), list: [] };
 
 /** Orders by name, reading Chinese names as pinyin. The ID orders namesakes. */
 export function comparePeople(first: Person, second: Person): number {
@@ -36,9 +35,6 @@ function mergePeople(
   list: readonly Person[],
   additions: readonly Person[],
 ): readonly Person[] {
-  if (list.length === 0) {
-    return additions;
-  }
   const segments: Person[][] = [];
   let start = 0;
   for (const person of additions) {
@@ -49,32 +45,23 @@ function mergePeople(
   return [...segments, list.slice(start)].flat();
 }
 
-/** Sorts only the records of `table` that `previous` lacks, and merges them in. */
+/** Sorts only the people who changed since `previous`, and merges them in. */
 export function sortPeople(
-  table: ReadonlyMap<string, Person>,
-  previous: SortedPeople = NO_SORTED_PEOPLE,
+  table: RecordTable<Person>,
+  previous?: SortedPeople,
 ): SortedPeople {
-  if (table === previous.table) {
+  if (table === previous?.table) {
     return previous;
   }
-  const additions: Person[] = [];
-  const replaced = new Set<Person>();
-  table.forEach((person, id) => {
-    const previousPerson = previous.table.get(id);
-    if (previousPerson !== person) {
-      additions.push(person);
-      if (previousPerson) {
-        replaced.add(previousPerson);
-      }
-    }
-  });
-  // Each filter is a pass over everyone, so it runs only if it removes someone.
-  let retained = previous.list;
-  if (replaced.size > 0) {
-    retained = retained.filter(person => !replaced.has(person));
+  const changes = previous && table.listChangesSince(previous.table);
+  if (!changes) {
+    return { table, list: table.listRecords().sort(comparePeople) };
   }
-  if (retained.length + additions.length > table.size) {
-    retained = retained.filter(person => table.has(person.id));
-  }
+  const additions = changes.flatMap(change => change.current ?? []);
+  const removals = new Set(changes.flatMap(change => change.previous ?? []));
+  const retained =
+    removals.size > 0
+      ? previous.list.filter(person => !removals.has(person))
+      : previous.list;
   return { table, list: mergePeople(retained, additions.sort(comparePeople)) };
 }

@@ -1,4 +1,5 @@
 import { findActiveEvent } from '../../domain/events/activeEvent';
+import { comparePeople } from '../../domain/people/sortPeople';
 import type { Event, Person } from '../../domain/records';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
@@ -37,9 +38,5 @@ export function selectEventPersonIds(
 export const selectEventPeople = createSelector(
   [(state: AppState) => state.people, selectEventPersonIds],
   (people, personIds): readonly Person[] =>
-    personIds
-      .flatMap(id => people.get(id) ?? [])
-      .sort((first, second) =>
-        first.searchKey.sortKey < second.searchKey.sortKey ? -1 : 1,
-      ),
+    personIds.flatMap(id => people.get(id) ?? []).sort(comparePeople),
 );

@@ -1,4 +1,4 @@
-import { NO_SORTED_PEOPLE, sortPeople } from '../../domain/people/sortPeople';
+import { sortPeople, type SortedPeople } from '../../domain/people/sortPeople';
 import type { Box, Person } from '../../domain/records';
 import { rankMatches } from '../../domain/search';
 import type { AppState } from '../appStore';
@@ -10,7 +10,7 @@ export interface PeopleFilter {
   box?: Box;
 }
 
-let sortedPeople = NO_SORTED_PEOPLE;
+let sortedPeople: SortedPeople | undefined;
 
 /** Everyone in list order. The previous result is updated, not sorted again. */
 export function selectSortedPeople(state: AppState): readonly Person[] {

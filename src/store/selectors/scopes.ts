@@ -75,7 +75,7 @@ export function selectScopeItemIds(
 
 export const selectCards = createSelector(
   [(state: AppState) => state.cardStates],
-  (cardStates): readonly CardState[] => Array.from(cardStates.values()),
+  (cardStates): readonly CardState[] => cardStates.listRecords(),
 );
 
 /** Filtering avoids one map lookup per person, which costs more than the rest of a summary. */

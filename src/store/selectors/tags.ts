@@ -6,15 +6,11 @@ export const selectTags = createSelector(
   [(state: AppState) => state.people],
   (people): readonly string[] => {
     const tags = new Set<string>();
-    people.forEach(person => {
-      for (const tag of person.tags) {
-        tags.add(tag);
-      }
-    });
-    return [...tags].sort((first, second) => {
-      const firstKey = getNaturalSortKey(first);
-      return firstKey < getNaturalSortKey(second) ? -1 : 1;
-    });
+    const addTag = (tag: string) => tags.add(tag);
+    people.forEach(person => person.tags.forEach(addTag));
+    return Array.from(tags, tag => ({ tag, sortKey: getNaturalSortKey(tag) }))
+      .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+      .map(({ tag }) => tag);
   },
 );
 

@@ -1,5 +1,6 @@
 import { launchContext } from '../../../test/context';
-import { loadContactList, TIME_SLICE_MS } from './loadContactList';
+import { TIME_SLICE_MS } from '../timeSlices';
+import { loadContactList } from './loadContactList';
 
 async function createContext(names) {
   const context = await launchContext();

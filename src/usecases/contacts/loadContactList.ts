@@ -2,9 +2,7 @@ import type { SearchKey } from '../../domain/records';
 import { buildSearchKey } from '../../domain/search';
 import type { Contact } from '../../services/contacts';
 import type { AppContext } from '../appContext';
-
-/** Half a frame. A time limit suits any phone and script; a fixed count does not. */
-export const TIME_SLICE_MS = 8;
+import { mapInTimeSlices, yieldToEventLoop } from '../timeSlices';
 
 export interface SearchableContact extends Contact {
   searchKey: SearchKey;
@@ -16,30 +14,17 @@ export interface ContactList {
   namelessCount: number;
 }
 
-async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
-  await new Promise<void>(resolve => setTimeout(resolve, 0));
-  if (signal.aborted) {
-    throw new Error('loadContactList was aborted through its signal.');
-  }
-}
-
 /** Reads the address book and builds its search keys in time slices. */
 export async function loadContactList(
   { services }: AppContext,
   signal: AbortSignal,
 ): Promise<ContactList> {
   const allContacts = await services.contacts.listContacts();
-  const contacts: SearchableContact[] = [];
-  let sliceDeadline = 0;
-  for (const contact of allContacts) {
-    if (Date.now() >= sliceDeadline) {
-      await yieldToEventLoop(signal);
-      sliceDeadline = Date.now() + TIME_SLICE_MS;
-    }
-    if (contact.name !== '') {
-      contacts.push({ ...contact, searchKey: buildSearchKey(contact) });
-    }
-  }
+  const contacts = await mapInTimeSlices(
+    allContacts.filter(contact => contact.name !== ''),
+    contact => ({ ...contact, searchKey: buildSearchKey(contact) }),
+    signal,
+  );
   await yieldToEventLoop(signal);
   contacts.sort((first, second) =>
     first.searchKey.sortKey < second.searchKey.sortKey ? -1 : 1,

@@ -1,8 +1,10 @@
 import { formatLocalDate } from '../../domain/dates';
-import { buildExportText } from '../../domain/export';
+import { buildExportText, formatPerson } from '../../domain/export';
 import { i18n } from '../../i18n';
 import { formatDate } from '../../i18n/dates';
+import { selectSortedPeople } from '../../store/selectors/people';
 import type { AppContext } from '../appContext';
+import { mapInTimeSlices } from '../timeSlices';
 
 /** Without it, some text viewers guess a legacy encoding and garble Chinese. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -17,7 +19,7 @@ export async function exportText({
     return 'empty';
   }
   const now = services.clock.getNow();
-  const text = buildExportText(state, {
+  const strings = {
     title: i18n.t('you.exportFile.title', { date: formatDate(now, 'date') }),
     notice: i18n.t('you.exportFile.notice'),
     peopleHeading: i18n.t('you.exportFile.people', {
@@ -27,7 +29,12 @@ export async function exportText({
     picture: i18n.t('you.exportFile.picture'),
     listSeparator: i18n.t('you.exportFile.listSeparator'),
     labels: i18n.t('you.exportFile.labels', { returnObjects: true }),
-  });
+  };
+  const personBlocks = await mapInTimeSlices(
+    selectSortedPeople(state),
+    person => formatPerson(person, state.events, strings),
+  );
+  const text = buildExportText(personBlocks, state, strings);
   await services.fileSharer.shareTextFile(
     `Namewell-${formatLocalDate(now)}.txt`,
     BYTE_ORDER_MARK + text,

@@ -4,6 +4,8 @@ import { listRowChanges } from '../../repositories/changes';
 import { findOrphanPhotos } from '../../repositories/orphanPhotos';
 import type { Snapshot } from '../../repositories/readSnapshot';
 import { NewerFormatError } from '../../repositories/RecordRepository';
+import { freezeTables } from '../../repositories/tables';
+import { selectSortedPeople } from '../../store/selectors/people';
 import type { AppContext } from '../appContext';
 import { cleanUp } from './cleanUp';
 import { rebuildSearchKeys, replaceMissingRecords } from './repairTables';
@@ -46,11 +48,13 @@ export function loadData(context: AppContext): Promise<void> {
     replaceMissingRecords(snapshot.tables, now);
     const reindexedPeople = rebuildSearchKeys(snapshot.tables);
     store.setState({
-      ...snapshot.tables,
+      ...freezeTables(snapshot.tables),
       status: 'ready',
       now: now.toISOString(),
       quarantineCount: snapshot.quarantinedKeys.length,
     });
+    // The one full sort is part of launch, not of the first tap on People.
+    selectSortedPeople(store.getState());
 
     // The next launch repeats whichever of these fails.
     await Promise.allSettled([
