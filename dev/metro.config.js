@@ -26,6 +26,9 @@ function resolveLanguagePath(pathname) {
   );
 }
 
+// The preview evaluates modules in the same order as the phone.
+config.transformer.getTransformOptions =
+  require('../metro.config').transformer.getTransformOptions;
 config.watchFolders = [repositoryRoot];
 config.server.enhanceMiddleware = middleware => (request, response, next) => {
   const { pathname } = new URL(request.url, 'http://localhost');

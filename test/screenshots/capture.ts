@@ -1,5 +1,5 @@
 /**
- * Usage: npm run screenshots -- [--quick] [feature...]
+ * Usage: npm run screenshots -- [--quick | --large-text] [feature...]
  *
  * Each file in scenes/ exports functions that drive the app in English and
  * call `capture(page, stateName)` in each state.
@@ -10,21 +10,30 @@ import { parseArgs } from 'node:util';
 import { closeBrowser } from '../e2e/browser';
 import { startPreviewServer } from '../e2e/previewServer';
 import { writeContactSheet } from './contactSheet';
-import { ALL_VARIANTS, QUICK_VARIANTS, showVariant } from './variants';
+import {
+  ALL_VARIANTS,
+  LARGE_TEXT_VARIANTS,
+  QUICK_VARIANTS,
+  showVariant,
+} from './variants';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../output/screenshots');
 const STATES_PER_QUICK_SHEET = 3;
 
 const { values: options, positionals } = parseArgs({
-  options: { quick: { type: 'boolean' } },
+  options: { quick: { type: 'boolean' }, 'large-text': { type: 'boolean' } },
   allowPositionals: true,
 });
-const variants = options.quick ? QUICK_VARIANTS : ALL_VARIANTS;
+const quickVariants = options['large-text']
+  ? LARGE_TEXT_VARIANTS
+  : QUICK_VARIANTS;
+const isQuick = options.quick || options['large-text'];
+const variants = isQuick ? quickVariants : ALL_VARIANTS;
 
 /** A full sheet is one state in 12 variants; a quick sheet is three states in 4. */
 function layOutSheets(states) {
-  if (!options.quick) {
+  if (!isQuick) {
     return states.map(({ name, cells }) => ({
       name,
       rows: [cells.slice(0, 6), cells.slice(6)],
@@ -63,7 +72,7 @@ async function captureFeature(feature) {
         image: await page.screenshot(),
       });
     }
-    await showVariant(page, variants[0]);
+    await showVariant(page, ALL_VARIANTS[0]);
     states.push({ name, cells });
   }
   for (const runScene of Object.values(

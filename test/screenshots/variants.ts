@@ -1,3 +1,5 @@
+import { setLargeText } from './largeText';
+
 const LARGE_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
@@ -22,9 +24,22 @@ export const QUICK_VARIANTS = ALL_VARIANTS.filter(({ name }) =>
   ].includes(name),
 );
 
-export async function showVariant(page, { viewport, colorScheme, language }) {
+export const LARGE_TEXT_VARIANTS = QUICK_VARIANTS.map(variant => ({
+  ...variant,
+  isTextLarge: true,
+}));
+
+export async function showVariant(
+  page,
+  { viewport, colorScheme, language, isTextLarge },
+) {
+  await setLargeText(page, false);
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
   await page.evaluate(value => window.preview.showLanguage(value), language);
   await page.waitForTimeout(200);
+  if (isTextLarge) {
+    await setLargeText(page, true);
+    await page.waitForTimeout(200);
+  }
 }
