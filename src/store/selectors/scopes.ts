@@ -6,6 +6,8 @@ import {
 } from '../../domain/scheduling';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
+import { createGroupIndexSelector } from '../groupIndex';
+import { selectTagIndex } from './tags';
 
 export interface ScopeSummary {
   cardCount: number;
@@ -15,43 +17,19 @@ export interface ScopeSummary {
   nextDueAt?: string;
 }
 
-function appendItemId(
-  index: Map<string, string[]>,
-  key: string,
-  itemId: string,
-): void {
-  const itemIds = index.get(key);
-  if (itemIds) {
-    itemIds.push(itemId);
-  } else {
-    index.set(key, [itemId]);
-  }
-}
-
-const selectPeopleIndex = createSelector(
+const selectPersonIds = createSelector(
   [(state: AppState) => state.people],
-  people => {
-    const all: string[] = [];
-    const byTag = new Map<string, string[]>();
-    const byEvent = new Map<string, string[]>();
-    people.forEach(({ id, tags, eventId }) => {
-      all.push(id);
-      tags.forEach(tag => appendItemId(byTag, tag, id));
-      if (eventId) {
-        appendItemId(byEvent, eventId, id);
-      }
-    });
-    return { all, byTag, byEvent };
-  },
+  people => people.listRecords().map(person => person.id),
 );
 
-const selectPackIndex = createSelector(
-  [(state: AppState) => state.packItems],
-  packItems => {
-    const byPack = new Map<string, string[]>();
-    packItems.forEach(({ id, packId }) => appendItemId(byPack, packId, id));
-    return byPack;
-  },
+const selectEventIndex = createGroupIndexSelector(
+  state => state.people,
+  person => (person.eventId ? [person.eventId] : []),
+);
+
+const selectPackIndex = createGroupIndexSelector(
+  state => state.packItems,
+  item => [item.packId],
 );
 
 const NO_ITEM_IDS: readonly string[] = [];
@@ -63,11 +41,11 @@ export function selectScopeItemIds(
 ): readonly string[] {
   switch (scope.type) {
     case 'people':
-      return selectPeopleIndex(state).all;
+      return selectPersonIds(state);
     case 'tag':
-      return selectPeopleIndex(state).byTag.get(scope.tag) ?? NO_ITEM_IDS;
+      return selectTagIndex(state).get(scope.tag) ?? NO_ITEM_IDS;
     case 'event':
-      return selectPeopleIndex(state).byEvent.get(scope.eventId) ?? NO_ITEM_IDS;
+      return selectEventIndex(state).get(scope.eventId) ?? NO_ITEM_IDS;
     case 'pack':
       return selectPackIndex(state).get(scope.packId) ?? NO_ITEM_IDS;
   }
