@@ -6,7 +6,7 @@ import { zhTW } from 'date-fns/locale/zh-TW';
 import type { Language } from '../domain/records';
 import { i18n } from '.';
 
-type DateStyle = 'date' | 'monthDay' | 'weekday' | 'narrowWeekday' | 'time';
+type DateStyle = 'date' | 'monthDay' | 'weekday' | 'time';
 
 const LOCALES = {
   en: enGB,
@@ -16,7 +16,6 @@ const LOCALES = {
 
 const SHARED_PATTERNS = {
   weekday: 'EEE',
-  narrowWeekday: 'EEEEE',
   time: 'HH:mm',
 };
 const CHINESE_PATTERNS = {
@@ -25,7 +24,7 @@ const CHINESE_PATTERNS = {
   monthDay: 'M月d日',
 };
 const PATTERNS: Record<Language, Record<DateStyle, string>> = {
-  en: { ...SHARED_PATTERNS, date: 'd MMM y', monthDay: 'd MMM' },
+  en: { ...SHARED_PATTERNS, date: 'd MMM y', monthDay: 'd\u00a0MMM' },
   'zh-Hans': CHINESE_PATTERNS,
   'zh-Hant': CHINESE_PATTERNS,
 };

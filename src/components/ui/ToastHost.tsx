@@ -1,5 +1,11 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeContext } from '../../context/ThemeProvider';
 import { useToastState, type Toast } from '../../context/ToastProvider';
@@ -7,18 +13,22 @@ import { useEntrance } from '../../hooks/useEntrance';
 import { darkTheme, radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
-import { Text } from './Text';
+import { MAX_FONT_SCALE, Text } from './Text';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-/** Clears the tab bar and a footer button. */
-const BOTTOM_OFFSET = sizes.control + spacing.xl;
 
 function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { message, isError, action } = toast;
   const hideToast = useToastState(state => state.hideToast);
   const insets = useSafeAreaInsets();
   const opacity = useEntrance();
+  const { fontScale } = useWindowDimensions();
+  // Clears the tab bar and a footer button, which grows with the text.
+  const marginBottom =
+    insets.bottom +
+    sizes.control * Math.min(fontScale, MAX_FONT_SCALE) +
+    spacing.xl;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -35,7 +45,7 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
       style={[
         styles.toast,
         !action && styles.passive,
-        { opacity, bottom: insets.bottom + BOTTOM_OFFSET },
+        { opacity, marginBottom },
       ]}
     >
       <Icon
@@ -60,25 +70,30 @@ function ToastView({ toast }: { toast: Toast }): ReactElement {
 }
 
 /** The app has one host, and each overlay another, since a modal covers the app's. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost(): ReactElement {
   const hostId = useId();
   const registerHost = useToastState(state => state.registerHost);
   const toast = useToastState(state =>
     state.hostIds.at(-1) === hostId ? state.toast : undefined,
   );
   useEffect(() => registerHost(hostId), [hostId, registerHost]);
-  return toast ? (
-    <ThemeContext value={darkTheme}>
-      <ToastView toast={toast} />
-    </ThemeContext>
-  ) : null;
+  // The view stays mounted, since it learns of the keyboard only as that opens.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[StyleSheet.absoluteFill, styles.host]}
+    >
+      <ThemeContext value={darkTheme}>
+        {toast && <ToastView toast={toast} />}
+      </ThemeContext>
+    </KeyboardAvoidingView>
+  );
 }
 
 const styles = StyleSheet.create({
+  host: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    marginHorizontal: spacing.md,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

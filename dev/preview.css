@@ -1,4 +1,0 @@
-/* react-native-web ignores `thumbColor` while a switch is on. */
-div:has(+ input[role='switch']) {
-  background-color: #ffffff !important;
-}
