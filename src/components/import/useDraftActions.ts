@@ -4,8 +4,8 @@ import { useShowToast } from '../../context/ToastProvider';
 import { MAX_BATCH_SIZE } from '../../domain/limits';
 import { selectDraft, type DraftBatch } from '../../usecases/import/DraftBatch';
 import type { Draft, ImportSource } from '../../usecases/import/drafts';
+import type { PhotoMenuAction } from '../photo/PhotoMenu';
 import type { PhotoEditor } from '../photo/usePhotoEditor';
-import type { SheetAction } from '../ui';
 import type { DraftFocus } from './DraftFocus';
 import type { ImportKind } from './importKinds';
 
@@ -41,7 +41,7 @@ export function useDraftActions(
     }
   }
 
-  function listSwapActions(draft: Draft): SheetAction[] {
+  function listSwapActions(draft: Draft): PhotoMenuAction[] {
     return SWAP_DIRECTIONS.flatMap(({ offset, icon, key }) => {
       const otherId = focus.findAdjacentId(draft.id, offset);
       const other = otherId && selectDraft(batch.getState(), otherId);
@@ -49,12 +49,16 @@ export function useDraftActions(
         return [];
       }
       const onPress = () => batch.swapPhotos(draft, other);
-      return [{ icon, title: t(`imports.row.${key}`), onPress }];
+      return [{ icon, titleKey: `imports.row.${key}`, onPress }];
     });
   }
 
   /** A row without a photo can take one from its source, or else the latest. */
-  function listCropActions({ id, photo, sourceNumber }: Draft): SheetAction[] {
+  function listCropActions({
+    id,
+    photo,
+    sourceNumber,
+  }: Draft): PhotoMenuAction[] {
     const image = batch
       .getState()
       .sources.filter(source => source.image)
@@ -64,9 +68,12 @@ export function useDraftActions(
       return [];
     }
     const onPress = () =>
-      openCrop({ image }, crop => batch.editDraft(id, { photo: crop }));
-    const title = t(`imports.${kind}.cropFromSource`);
-    return [{ icon: 'crop-outline', title, onPress }];
+      openCrop({
+        source: { image },
+        onChange: crop => batch.editDraft(id, { photo: crop }),
+      });
+    const titleKey = `imports.${kind}.cropFromSource` as const;
+    return [{ icon: 'crop-outline', titleKey, onPress }];
   }
 
   return {
@@ -76,11 +83,14 @@ export function useDraftActions(
         return;
       }
       runUnlessFull(() =>
-        openCrop({ image }, photo => {
-          const face = photo.source?.square;
-          focus.requestFocus(
-            batch.addDraft({ photo, face, sourceNumber: number }),
-          );
+        openCrop({
+          source: { image },
+          onChange(photo) {
+            const face = photo.source?.square;
+            focus.requestFocus(
+              batch.addDraft({ photo, face, sourceNumber: number }),
+            );
+          },
         }),
       );
     },

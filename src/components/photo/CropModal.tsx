@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ThemeContext, useReducedMotion } from '../../context/ThemeProvider';
 import { moveSquare, resizeSquare } from '../../domain/crop';
 import { getCenteredSquare, type Rectangle } from '../../domain/geometry';
+import { useAction } from '../../hooks/useAction';
 import type { LocalImage } from '../../services/images';
 import { darkTheme } from '../../theme/tokens';
 import { Button, Header, IconButton, Screen, Text } from '../ui';
@@ -17,7 +18,7 @@ interface Props {
   /** An upright image. */
   image: LocalImage;
   initialSquare?: Rectangle;
-  onConfirm(square: Rectangle): void;
+  onConfirm(square: Rectangle): Promise<void>;
   onCancel(): void;
 }
 
@@ -33,6 +34,14 @@ export function CropModal({
   const [square, setSquare] = useState(
     initialSquare ?? getCenteredSquare(image),
   );
+  const confirmation = useAction(() => onConfirm(square));
+
+  function cancelCrop() {
+    if (!confirmation.isPending) {
+      onCancel();
+    }
+  }
+
   const step = square.width * STEP_SHARE;
   const controls = [
     {
@@ -81,7 +90,8 @@ export function CropModal({
       </View>
       <Button
         label={t('common.crop.confirm')}
-        onPress={() => onConfirm(square)}
+        isPending={confirmation.isPending}
+        onPress={confirmation.runAction}
       />
     </>
   );
@@ -91,7 +101,9 @@ export function CropModal({
       animationType={isMotionReduced ? 'none' : 'fade'}
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={onCancel}
+      // iOS then keeps the screen below attached, so its fields can take focus.
+      transparent
+      onRequestClose={cancelCrop}
     >
       <StatusBar barStyle="light-content" />
       <ThemeContext value={darkTheme}>
@@ -102,7 +114,7 @@ export function CropModal({
               <Header
                 title={t('common.crop.title')}
                 exit="close"
-                onExit={onCancel}
+                onExit={cancelCrop}
               />
             }
             footer={footer}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useShowToast } from '../../context/ToastProvider';
+import type { Rectangle } from '../../domain/geometry';
 import { usePhotoErrors } from '../../hooks/usePhotoErrors';
 import type { PickResult } from '../../services/images';
 import type {
@@ -9,36 +9,30 @@ import type {
   EditedPhoto,
 } from '../../usecases/images/editedPhoto';
 import type { ImageWorkspace } from '../../usecases/images/ImageWorkspace';
-import { ActionSheet, type SheetAction } from '../ui';
 import { CropModal } from './CropModal';
+import { PhotoMenu, type PhotoEditRequest } from './PhotoMenu';
 
-export interface PhotoEditRequest {
-  photo?: EditedPhoto;
-  /** Receives null when the photo is removed. */
-  onChange(photo: EditedPhoto | null): void;
-  /** Listed before the standard actions. */
-  extraActions?: SheetAction[];
+interface CropRequest {
+  source: CropSource;
+  onChange(photo: EditedPhoto): void;
 }
 
 export interface PhotoEditor {
   /** Offers to take, choose, re-crop or remove a photo. */
   openPhotoMenu(request: PhotoEditRequest): void;
-  openCrop(source: CropSource, onChange: (photo: EditedPhoto) => void): void;
+  openCrop(request: CropRequest): void;
   isProcessing: boolean;
   /** Render this once in the screen. */
   photoEditorOverlays: ReactElement;
 }
 
 export function usePhotoEditor(workspace: ImageWorkspace): PhotoEditor {
-  const { t } = useTranslation();
   const showToast = useShowToast();
   const { reportPickResult, describeImageError } = usePhotoErrors();
-  const [actions, setActions] = useState<SheetAction[]>([]);
+  // The request outlasts `isMenuVisible`, since the menu animates out.
+  const [menuRequest, setMenuRequest] = useState<PhotoEditRequest>();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [crop, setCrop] = useState<{
-    source: CropSource;
-    onChange(photo: EditedPhoto): void;
-  }>();
+  const [cropRequest, setCropRequest] = useState<CropRequest>();
   const [isProcessing, setIsProcessing] = useState(false);
 
   async function processImage(task: () => Promise<void>) {
@@ -52,98 +46,79 @@ export function usePhotoEditor(workspace: ImageWorkspace): PhotoEditor {
     }
   }
 
-  function openCrop(
-    source: CropSource,
-    onChange: (photo: EditedPhoto) => void,
-  ) {
-    setCrop({ source, onChange });
+  function openPhotoMenu(request: PhotoEditRequest) {
+    Keyboard.dismiss();
+    setMenuRequest(request);
+    setIsMenuVisible(true);
   }
 
-  function openPhotoMenu({
-    photo,
-    onChange,
-    extraActions = [],
-  }: PhotoEditRequest) {
-    function cropPickedPhoto(pendingResult: Promise<PickResult>) {
-      processImage(async () => {
-        const result = await pendingResult;
-        reportPickResult(result);
-        if (result.status === 'picked' && result.images[0]) {
-          openCrop(
-            { image: await workspace.createUprightImage(result.images[0]) },
-            onChange,
-          );
-        }
-      });
-    }
+  function cropPickedPhoto(
+    pendingResult: Promise<PickResult>,
+    { onChange }: PhotoEditRequest,
+  ) {
+    processImage(async () => {
+      const result = await pendingResult;
+      reportPickResult(result);
+      if (result.status === 'picked' && result.images[0]) {
+        const image = await workspace.createUprightImage(result.images[0]);
+        setCropRequest({ source: { image }, onChange });
+      }
+    });
+  }
 
-    function adjustCrop({ uri, source }: EditedPhoto) {
-      processImage(async () => {
-        openCrop(
-          source ?? { image: await workspace.openStoredPhoto(uri) },
-          onChange,
-        );
-      });
-    }
+  function adjustCrop(photo: EditedPhoto, { onChange }: PhotoEditRequest) {
+    processImage(async () => {
+      const source = photo.source ?? {
+        image: await workspace.openStoredPhoto(photo.uri),
+      };
+      setCropRequest({ source, onChange });
+    });
+  }
 
-    const pickActions: SheetAction[] = [
-      {
-        icon: 'camera-outline',
-        title: t('common.photo.take'),
-        onPress: () => cropPickedPhoto(workspace.takePhoto()),
-      },
-      {
-        icon: 'images-outline',
-        title: t('common.photo.choose'),
-        onPress: () =>
-          cropPickedPhoto(workspace.pickPhotos({ allowMultiple: false })),
-      },
-    ];
-    const editActions: SheetAction[] = photo
-      ? [
-          {
-            icon: 'crop-outline',
-            title: t('common.photo.adjust'),
-            onPress: () => adjustCrop(photo),
-          },
-          {
-            icon: 'trash-outline',
-            title: t('common.photo.remove'),
-            isDestructive: true,
-            onPress: () => onChange(null),
-          },
-        ]
-      : [];
-    Keyboard.dismiss();
-    setActions([...extraActions, ...pickActions, ...editActions]);
-    setIsMenuVisible(true);
+  /** Closes the crop last, so that the form cannot be saved without its result. */
+  async function applyCrop(
+    { source: { image }, onChange }: CropRequest,
+    square: Rectangle,
+  ) {
+    await processImage(async () => {
+      const { uri } = await workspace.cropImage(image, square);
+      onChange({ uri, source: { image, square } });
+    });
+    setCropRequest(undefined);
   }
 
   const photoEditorOverlays = (
     <>
-      <ActionSheet
-        title={t('common.photo.title')}
-        actions={actions}
-        isVisible={isMenuVisible}
-        onClose={() => setIsMenuVisible(false)}
-      />
-      {crop && (
+      {menuRequest && (
+        <PhotoMenu
+          request={menuRequest}
+          isVisible={isMenuVisible}
+          onTake={() => cropPickedPhoto(workspace.takePhoto(), menuRequest)}
+          onChoose={() =>
+            cropPickedPhoto(
+              workspace.pickPhotos({ allowMultiple: false }),
+              menuRequest,
+            )
+          }
+          onAdjust={photo => adjustCrop(photo, menuRequest)}
+          onClose={() => setIsMenuVisible(false)}
+        />
+      )}
+      {cropRequest && (
         <CropModal
-          image={crop.source.image}
-          initialSquare={crop.source.square}
-          onCancel={() => setCrop(undefined)}
-          onConfirm={square => {
-            setCrop(undefined);
-            processImage(async () => {
-              const { image } = crop.source;
-              const { uri } = await workspace.cropImage(image, square);
-              crop.onChange({ uri, source: { image, square } });
-            });
-          }}
+          image={cropRequest.source.image}
+          initialSquare={cropRequest.source.square}
+          onConfirm={square => applyCrop(cropRequest, square)}
+          onCancel={() => setCropRequest(undefined)}
         />
       )}
     </>
   );
 
-  return { openPhotoMenu, openCrop, isProcessing, photoEditorOverlays };
+  return {
+    openPhotoMenu,
+    openCrop: setCropRequest,
+    isProcessing,
+    photoEditorOverlays,
+  };
 }

@@ -48,7 +48,9 @@ function ImageImport({ kind }: { kind: ImportKind }): ReactElement {
   );
   const save = useSaveDrafts(review, groups, () => {
     allowLeaving();
-    navigation.popTo('Tabs', { screen: 'People' });
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'People' });
+    }
   });
   usePresentedEffect(pickImages);
 
@@ -83,8 +85,7 @@ function ImageImport({ kind }: { kind: ImportKind }): ReactElement {
       groups={groups}
       onChangeGroups={setGroups}
       isSaving={save.isPending}
-      // Saving now would store the photo that is being replaced.
-      onSave={() => isEditingPhoto || save.runAction()}
+      onSave={save.runAction}
     />
   );
   return (

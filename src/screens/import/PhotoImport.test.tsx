@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readStoredPeople } from '../../../test/context';
 import { createGroupPhoto, importPhotos } from '../../../test/importImages';
 import {
@@ -7,6 +7,7 @@ import {
   pressInDialog,
   typeText,
 } from '../../../test/renderApp';
+import { i18n } from '../../i18n';
 
 test('cancelling the picker offers to open it again', async () => {
   const services = await importPhotos({ status: 'cancelled' });
@@ -105,4 +106,32 @@ test('discarding deletes the temporary copies', async () => {
   await press('Back');
   await pressInDialog('Discard');
   expect(services.temporaryFiles.files.size).toBe(0);
+});
+
+test('an open photo menu follows the language', async () => {
+  await importPhotos([createGroupPhoto(1)]);
+  await press('Change photo 1');
+  await act(() => i18n.changeLanguage('zh-Hant'));
+  expect(screen.getByText(i18n.t('common.photo.adjust'))).toBeOnTheScreen();
+});
+
+test('the crop stays open until its image is ready', async () => {
+  const services = await importPhotos([createGroupPhoto(0)]);
+  services.imageProcessor.cropImage = () => new Promise(() => {});
+  await press('No faces found; crop manually');
+  await press('Use this crop');
+  expect(screen.getByLabelText('Use this crop')).toBeBusy();
+});
+
+test('a slow save does not close a screen opened after leaving', async () => {
+  const services = await importPhotos([createGroupPhoto(1)]);
+  await typeText('Name 1', 'Ana');
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await press('Save 1 person');
+  await press('Back');
+  await pressInDialog('Discard');
+  await press('Swap cards');
+  releaseWrites();
+  await flushUpdates();
+  expect(screen.getByLabelText('Create my card')).toBeVisible();
 });

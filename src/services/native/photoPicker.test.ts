@@ -22,6 +22,8 @@ beforeEach(() => {
   resetFileSystem();
 });
 
+afterEach(() => jest.useRealTimers());
+
 function createAsset(size = { width: 4032, height: 3024 }) {
   return { uri: createPickerCopy(), type: 'image/jpg', fileSize: 1, ...size };
 }
@@ -59,6 +61,16 @@ test.each([
     });
   },
 );
+
+test('a single selection awaits the dismissal of the picker on iOS only', async () => {
+  jest.useFakeTimers();
+  const onResolved = jest.fn();
+  pickPhotos({ assets: [createAsset()] }, false).then(onResolved);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(onResolved).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  await jest.runAllTimersAsync();
+  expect(onResolved).toHaveBeenCalledTimes(1);
+});
 
 test('the library picker requests no permission', async () => {
   await pickPhotos({ assets: [createAsset()] });

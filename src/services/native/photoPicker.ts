@@ -14,6 +14,9 @@ const CAMERA_PERMISSION =
 
 const UNLIMITED_SELECTION = 0;
 
+/** The duration of iOS's sheet dismissal. */
+const DISMISSAL_DURATION_MS = 500;
+
 /** The copies that callers have received, and are responsible for deleting. */
 const returnedFileNames = new Set<string>();
 
@@ -51,16 +54,32 @@ async function completePick(
   return result;
 }
 
+/**
+ * On iOS the library reports a selection without awaiting the picker's
+ * dismissal, during which the crop modal could not be presented.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') {
+    await new Promise<void>(resolve =>
+      setTimeout(resolve, DISMISSAL_DURATION_MS),
+    );
+  }
+}
+
 export const photoPicker: PhotoPicker = {
   async pickPhotos({ allowMultiple }) {
     // No maximum size: it would shrink a long screenshot until it is unreadable.
-    return completePick(
+    const result = await completePick(
       await launchImageLibrary({
         mediaType: 'photo',
         selectionLimit: allowMultiple ? UNLIMITED_SELECTION : 1,
         assetRepresentationMode: 'compatible',
       }),
     );
+    if (!allowMultiple && result.status === 'picked') {
+      await waitForDismissal();
+    }
+    return result;
   },
   async takePhoto() {
     // `launchCamera` requests nothing: Android fails and iOS shows a black view.
