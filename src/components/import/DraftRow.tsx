@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
 import {
   avatarSizes,
@@ -16,6 +16,8 @@ import type { Review } from './useReview';
 import { useBatchState } from './useBatchState';
 
 const PHOTO_SIZE = avatarSizes.lg + spacing.md;
+/** In a narrower window, relative to the font scale, the fields go below the photo. */
+const MIN_SIDE_BY_SIDE_WIDTH = 260;
 
 interface Props {
   review: Review;
@@ -29,8 +31,17 @@ export function DraftRow({ review, id }: Props): ReactElement {
   const { batch, actions } = review;
   const draft = useBatchState(batch, state => selectDraft(state, id));
   const duplicateKind = useBatchState(batch, state => state.duplicates.get(id));
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   return (
-    <Card isPadded={false} style={[styles.row, duplicateKind && styles.marked]}>
+    <Card
+      isPadded={false}
+      style={[
+        styles.row,
+        !isStacked && styles.sideBySide,
+        duplicateKind && styles.marked,
+      ]}
+    >
       <Touchable
         label={t(`imports.row.${draft.photo ? 'changePhoto' : 'addPhoto'}`, {
           number: id,
@@ -45,7 +56,7 @@ export function DraftRow({ review, id }: Props): ReactElement {
         )}
       </Touchable>
       {/* The key stops a recycled row from keeping the previous person's cursor. */}
-      <View key={id} style={styles.fields}>
+      <View key={id} style={!isStacked && styles.fields}>
         <DraftField
           review={review}
           draft={draft}
@@ -85,12 +96,14 @@ export function DraftRow({ review, id }: Props): ReactElement {
 
 const useStyles = createStyles(({ colors, tones }) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
     marginBottom: spacing.sm,
     paddingTop: spacing.sm,
     paddingHorizontal: spacing.sm,
+  },
+  sideBySide: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
   },
   marked: { borderColor: tones.slipping.fill },
   photoFrame: {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../ui';
 import { BatchGroupChips, type BatchGroups } from './BatchGroupChips';
+import { CleanupButton } from './CleanupButton';
 import type { Review } from './useReview';
 import { useBatchState } from './useBatchState';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -16,22 +17,15 @@ interface Props {
 }
 
 export function SaveFooter({
-  review: { batch, focus, actions },
+  review,
   groups,
   onChangeGroups,
   isSaving,
   onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const { batch, focus } = review;
   const count = useBatchState(batch, state => state.keptDrafts.length);
-  const unnamedIds = useBatchState(batch, state =>
-    state.keptDrafts
-      .filter(draft => draft.areIssuesShown && draft.name.trim() === '')
-      .map(draft => draft.id),
-  );
-  const duplicateIds = useBatchState(batch, state => [
-    ...state.duplicates.keys(),
-  ]);
   const isRowFocused = useStore(
     focus.store,
     state => state.focusedId !== undefined,
@@ -40,21 +34,7 @@ export function SaveFooter({
   const isTyping = useIsKeyboardVisible() && isRowFocused;
   return (
     <>
-      {unnamedIds.length > 0 && (
-        <Button
-          variant="secondary"
-          label={t('imports.removeUnnamed', { count: unnamedIds.length })}
-          onPress={() => actions.removeRows(unnamedIds)}
-        />
-      )}
-      {duplicateIds.length > 0 && !isTyping && (
-        <Button
-          variant="secondary"
-          icon="copy-outline"
-          label={t('imports.duplicates.remove', { count: duplicateIds.length })}
-          onPress={() => actions.removeRows(duplicateIds)}
-        />
-      )}
+      <CleanupButton review={review} isTyping={isTyping} />
       {!isTyping && (
         <BatchGroupChips groups={groups} onChange={onChangeGroups} />
       )}

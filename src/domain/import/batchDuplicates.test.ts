@@ -33,3 +33,11 @@ test('entries without a name are not duplicates', () => {
     [],
   );
 });
+
+test('the repeat of a namesake is marked as repeated', () => {
+  const namesake = { hasSavedNamesake: true };
+  expect(Object.fromEntries(listDuplicates(namesake, namesake))).toEqual({
+    1: 'saved',
+    2: 'repeated',
+  });
+});

@@ -11,7 +11,7 @@ export interface BatchEntry {
 
 /**
  * Maps the ID of each likely duplicate to its kind. Of repeated entries, the
- * first with a photo stays unmarked, since a screenshot's edge can cut one off.
+ * first with a photo is the original, since a screenshot's edge can cut one off.
  */
 export function findBatchDuplicates(
   entries: readonly BatchEntry[],
@@ -23,15 +23,18 @@ export function findBatchDuplicates(
       continue;
     }
     const original = originals.get(entry.duplicateKey);
-    if (entry.hasSavedNamesake) {
-      duplicates.set(entry.id, 'saved');
-    } else if (!original) {
+    if (!original) {
       originals.set(entry.duplicateKey, entry);
     } else if (entry.photo && !original.photo) {
       originals.set(entry.duplicateKey, entry);
       duplicates.set(original.id, 'repeated');
     } else {
       duplicates.set(entry.id, 'repeated');
+    }
+  }
+  for (const { id, hasSavedNamesake } of originals.values()) {
+    if (hasSavedNamesake) {
+      duplicates.set(id, 'saved');
     }
   }
   return duplicates;

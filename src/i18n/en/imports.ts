@@ -9,12 +9,15 @@ export const imports = {
   saved_other: 'Saved {{count}} people',
   removed_one: 'Removed {{count}} row',
   removed_other: 'Removed {{count}} rows',
-  removeUnnamed: 'Remove {{count}} without a name',
+  remove: {
+    unnamed: 'Remove {{count}} without a name',
+    repeated_one: 'Remove {{count}} duplicate',
+    repeated_other: 'Remove {{count}} duplicates',
+    saved: 'Remove {{count}} already saved',
+  },
   duplicates: {
     saved: 'Name already saved',
     repeated: 'Listed twice',
-    remove_one: 'Remove {{count}} likely duplicate',
-    remove_other: 'Remove {{count}} likely duplicates',
   },
   row: {
     nameLabel: 'Name {{number}}',

@@ -9,11 +9,14 @@ export const imports: Translation<typeof english> = {
   save_other: '保存 {{count}} 人',
   saved_other: '已保存 {{count}} 人',
   removed_other: '已移除 {{count}} 行',
-  removeUnnamed: '移除未填姓名的 {{count}} 人',
+  remove: {
+    unnamed: '移除未填姓名的 {{count}} 人',
+    repeated_other: '移除 {{count}} 个重复项',
+    saved: '移除已保存的 {{count}} 人',
+  },
   duplicates: {
     saved: '已有同名人物',
     repeated: '重复出现',
-    remove_other: '移除 {{count}} 个疑似重复项',
   },
   row: {
     nameLabel: '姓名 {{number}}',

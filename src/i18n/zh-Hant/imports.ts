@@ -9,11 +9,14 @@ export const imports: Translation<typeof english> = {
   save_other: '儲存 {{count}} 人',
   saved_other: '已儲存 {{count}} 人',
   removed_other: '已移除 {{count}} 列',
-  removeUnnamed: '移除未填姓名的 {{count}} 人',
+  remove: {
+    unnamed: '移除未填姓名的 {{count}} 人',
+    repeated_other: '移除 {{count}} 個重複項目',
+    saved: '移除已儲存的 {{count}} 人',
+  },
   duplicates: {
     saved: '已有同名人物',
     repeated: '重複出現',
-    remove_other: '移除 {{count}} 個疑似重複項目',
   },
   row: {
     nameLabel: '姓名 {{number}}',
@@ -53,7 +56,7 @@ export const imports: Translation<typeof english> = {
     choose: '選擇截圖',
     addAnother: '再新增一張截圖',
     reading: '正在辨識截圖：第 {{number}} 張，共 {{total}} 張',
-    hint: '點一下「儲存」之前，不會儲存任何內容。',
+    hint: '點「儲存」之前，不會儲存任何內容。',
     skipped: '已略過第 {{number}} 張截圖：{{reason}}。',
     noNames: '找不到姓名',
     noNamesMessage: '請換一張能看清姓名的截圖，或手動輸入。',

@@ -91,10 +91,26 @@ test('a marked namesake is saved unless removed', async () => {
   expect(await readStoredPeople(services)).toHaveLength(4);
 });
 
-test('one tap removes every marked row', async () => {
+test('one tap removes every repeated row', async () => {
   await importScreenshots([roster, roster]);
-  await press('Remove 3 likely duplicates');
+  await press('Remove 3 duplicates');
   expect(listShownNames()).toEqual(NAMES);
+});
+
+test('removing repeated rows keeps the namesake of a saved person', async () => {
+  await importScreenshots([roster, roster], context =>
+    seedPerson(context, { name: 'Bo Mensah' }),
+  );
+  await press('Remove 3 duplicates');
+  expect(listShownNames()).toEqual(NAMES);
+});
+
+test('one tap removes the names that are already saved', async () => {
+  await importScreenshots([roster], context =>
+    seedPerson(context, { name: 'Bo Mensah' }),
+  );
+  await press('Remove 1 already saved');
+  expect(listShownNames()).toEqual(NAMES.filter(name => name !== 'Bo Mensah'));
 });
 
 test('two adjacent rows swap photos', async () => {

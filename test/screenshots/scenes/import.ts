@@ -87,7 +87,7 @@ export async function captureScreenshotReview(capture) {
   await press(page, 'Close');
   await typeText(page, 'Name 2', 'Camille van Doorn');
   await capture(page, 'screenshot-duplicate');
-  await press(page, 'Remove 1 likely duplicate');
+  await press(page, 'Remove 1 duplicate');
   await capture(page, 'screenshot-undo');
   await press(page, 'Undo');
   await typeText(page, 'Name 2', 'Keiko Dufresne-Featherstonehaugh '.repeat(3));
