@@ -41,7 +41,9 @@ export function EventDetailScreen({
   const removal = useAction(async (name: string) => {
     await deleteEvent(context, eventId);
     showToast({ message: t('events.delete.done', { name }) });
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   if (!event) {

@@ -1,5 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  press,
+  pressInDialog,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
 import { getDisplayedPayload, openEvents } from '../../../test/swap';
 
 async function fillForm() {
@@ -44,4 +50,16 @@ test('a failed write keeps the name', async () => {
   await press('Create');
   expect(screen.getByText("Couldn't save, try again")).toBeOnTheScreen();
   expect(screen.getByLabelText('Event name')).toHaveDisplayValue(/Spring/);
+});
+
+test('a slow save does not replace a screen opened after leaving', async () => {
+  const services = await fillForm();
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await press('Create');
+  await press('Close');
+  await pressInDialog('Discard');
+  await press('Swap cards');
+  releaseWrites();
+  await flushUpdates();
+  expect(screen.getByLabelText('Create my card')).toBeVisible();
 });

@@ -48,11 +48,15 @@ export function EventFormScreen({
         await updateEvent(context, event.id, fields);
         showToast({ message: t('events.saved', { name: fields.name }) });
         allowLeaving();
-        navigation.goBack();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       } else {
         const { id } = await createEvent(context, fields);
         allowLeaving();
-        navigation.replace('EventCode', { eventId: id });
+        if (navigation.isFocused()) {
+          navigation.replace('EventCode', { eventId: id });
+        }
       }
     }),
   );

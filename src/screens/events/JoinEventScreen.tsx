@@ -45,6 +45,9 @@ export function JoinEventScreen({
   const { discardDialog, allowLeaving } = useLeaveGuard(form.formState.isDirty);
 
   function leaveScreen(joinedEvent: Event) {
+    if (!navigation.isFocused()) {
+      return;
+    }
     allowLeaving();
     if (route.params?.shouldReturn) {
       navigation.goBack();

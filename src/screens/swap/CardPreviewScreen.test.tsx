@@ -6,7 +6,7 @@ import {
   seedPerson,
 } from '../../../test/context';
 import { createJpegBase64 } from '../../../test/jpeg';
-import { press, renderApp } from '../../../test/renderApp';
+import { flushUpdates, press, renderApp } from '../../../test/renderApp';
 import { OFFSITE, openScanner, scanCode } from '../../../test/swap';
 import { encodeCardPayload } from '../../domain/qr';
 import { joinEvent } from '../../usecases/events/joinEvent';
@@ -34,6 +34,16 @@ describe('a new name', () => {
     await press('Cancel');
     expect(await readStoredPeople(services)).toEqual([]);
     expect(services.temporaryFiles.files.size).toBe(0);
+  });
+
+  test('a slow save does not close the scanner after the preview was left', async () => {
+    const services = await scanCard();
+    const releaseWrites = services.keyValueStore.blockWrites();
+    await press('Save');
+    await press('Cancel');
+    releaseWrites();
+    await flushUpdates();
+    expect(screen.getByTestId('scanner')).toBeOnTheScreen();
   });
 
   test('the event can be changed before saving', async () => {

@@ -45,7 +45,9 @@ export function MyCardFormScreen({
       await saveMyCard(context, fields, photoChange);
       showToast({ message: t('swap.form.saved') });
       allowLeaving();
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     }),
   );
 

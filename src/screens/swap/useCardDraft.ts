@@ -43,7 +43,9 @@ export function useCardDraft(
     async (write: () => Promise<unknown>, message: string) => {
       await write();
       showToast({ message });
-      navigation.goBack();
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   );
 
