@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../hooks/useAppState';
 import { selectEvents } from '../../store/selectors/events';
@@ -11,6 +11,9 @@ interface Props {
   eventId: string | undefined | null;
   onChange(eventId: string | undefined): void;
   onClose(): void;
+  onHidden?(): void;
+  /** Shown below the events. */
+  children?: ReactNode;
 }
 
 export function EventSheet({
@@ -18,6 +21,8 @@ export function EventSheet({
   eventId,
   onChange,
   onClose,
+  onHidden,
+  children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const events = useAppState(selectEvents);
@@ -32,6 +37,7 @@ export function EventSheet({
       title={t('common.event.choose')}
       isVisible={isVisible}
       onClose={onClose}
+      onHidden={onHidden}
     >
       <RowGroup>
         <RadioRow
@@ -54,6 +60,7 @@ export function EventSheet({
           {t('common.event.empty')}
         </Text>
       )}
+      {children}
     </Sheet>
   );
 }

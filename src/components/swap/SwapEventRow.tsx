@@ -1,20 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Event } from '../../domain/records';
 import { useAppState } from '../../hooks/useAppState';
+import { useDeferredAction } from '../../hooks/useDeferredAction';
 import { EventSheet } from '../events/EventSheet';
-import { IconTile, ListRow } from '../ui';
+import { Button, IconTile, ListRow } from '../ui';
 
 interface Props {
   event: Event | undefined;
   onChange(eventId: string | undefined): void;
+  onJoin(): void;
 }
 
 /** Shows and changes the event that scanned cards go into. */
-export function SwapEventRow({ event, onChange }: Props): ReactElement {
+export function SwapEventRow({ event, onChange, onJoin }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { deferAction, runDeferredAction } = useDeferredAction();
   const hasEvents = useAppState(state => state.events.size > 0);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
@@ -32,18 +33,24 @@ export function SwapEventRow({ event, onChange }: Props): ReactElement {
           />
         }
         hasChevron
-        onPress={() =>
-          hasEvents
-            ? setIsSheetVisible(true)
-            : navigation.navigate('JoinEvent', { shouldReturn: true })
-        }
+        onPress={() => (hasEvents ? setIsSheetVisible(true) : onJoin())}
       />
       <EventSheet
         isVisible={isSheetVisible}
         eventId={event?.id}
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}
-      />
+        onHidden={runDeferredAction}
+      >
+        <Button
+          variant="tinted"
+          label={t('events.join')}
+          onPress={() => {
+            deferAction(onJoin);
+            setIsSheetVisible(false);
+          }}
+        />
+      </EventSheet>
     </>
   );
 }

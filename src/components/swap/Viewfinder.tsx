@@ -6,7 +6,8 @@ import type { ScannerViewProps } from '../../services/qrScanner';
 import { fixedColors, radii, spacing } from '../../theme/tokens';
 import { IconButton, Text } from '../ui';
 
-const MIN_HEIGHT = 320;
+const MIN_CAMERA_HEIGHT = 268;
+const MAX_TARGET_HEIGHT = 320;
 
 interface Props extends Pick<
   ScannerViewProps,
@@ -29,7 +30,7 @@ export function Viewfinder({
 
   if (!isPermitted) {
     return (
-      <View style={[styles.viewfinder, styles.centered]}>
+      <View style={[styles.viewfinder, styles.camera]}>
         <ActivityIndicator
           aria-label={t('common.loading')}
           color={fixedColors.white}
@@ -39,19 +40,6 @@ export function Viewfinder({
   }
   return (
     <View style={styles.viewfinder}>
-      <ScannerView
-        {...scannerProps}
-        isTorchOn={isTorchOn}
-        onStart={camera => setHasTorch(camera.hasTorch)}
-      />
-      <View style={[StyleSheet.absoluteFill, styles.targetArea]}>
-        <View style={styles.target}>
-          <View style={[styles.corner, styles.topLeft]} />
-          <View style={[styles.corner, styles.topRight]} />
-          <View style={[styles.corner, styles.bottomLeft]} />
-          <View style={[styles.corner, styles.bottomRight]} />
-        </View>
-      </View>
       <View style={styles.bar}>
         <Text preset="secondaryStrong" color="white" style={styles.hint}>
           {hint}
@@ -68,6 +56,21 @@ export function Viewfinder({
           />
         )}
       </View>
+      <View style={styles.camera}>
+        <ScannerView
+          {...scannerProps}
+          isTorchOn={isTorchOn}
+          onStart={camera => setHasTorch(camera.hasTorch)}
+        />
+        <View style={[StyleSheet.absoluteFill, styles.targetArea]}>
+          <View style={styles.target}>
+            <View style={[styles.corner, styles.topLeft]} />
+            <View style={[styles.corner, styles.topRight]} />
+            <View style={[styles.corner, styles.bottomLeft]} />
+            <View style={[styles.corner, styles.bottomRight]} />
+          </View>
+        </View>
+      </View>
     </View>
   );
 }
@@ -75,18 +78,21 @@ export function Viewfinder({
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
-    minHeight: MIN_HEIGHT,
     overflow: 'hidden',
     borderRadius: radii.xl,
     backgroundColor: fixedColors.black,
   },
-  centered: { justifyContent: 'center' },
+  camera: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    minHeight: MIN_CAMERA_HEIGHT,
+  },
   targetArea: {
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  target: { width: '84%', height: '54%' },
+  target: { width: '84%', height: '84%', maxHeight: MAX_TARGET_HEIGHT },
   corner: {
     position: 'absolute',
     width: spacing.xxl,
@@ -106,7 +112,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    backgroundColor: fixedColors.scrim,
   },
   hint: { flex: 1, padding: spacing.sm },
 });

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import qrEncoder from 'qrcode';
 import { createPhotoUri, seedPerson } from '../../../test/context';
 import {
   press,
@@ -97,4 +98,40 @@ test('an event chosen on the screen applies to scanned cards', async () => {
   await press('Offsite, 1 May 2026');
   await scanCode(encodeCardPayload({ name: 'Omar', note: '' }));
   expect(screen.getByLabelText('Event, Offsite')).toBeVisible();
+});
+
+test('another event can be joined by code without leaving the swap', async () => {
+  await showMyCard(context =>
+    joinEvent(context, { ...OFFSITE, date: '2026-05-01' }),
+  );
+  await press(/^No event/);
+  await press('Join event');
+  await press('Type code');
+  await typeText('Event code', 'B4NDW2RK');
+  await press('Join');
+  expect(
+    screen.getByLabelText(/^Event B4NDW2RK, People you scan/),
+  ).toBeVisible();
+});
+
+describe('the code is not generated again', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('after scanning a card and switching back', async () => {
+    await showMyCard();
+    const createSymbol = jest.spyOn(qrEncoder, 'create');
+    await press('Scan');
+    await scanCode(encodeCardPayload({ name: 'Omar', note: '' }));
+    await press('Save');
+    await press('My card');
+    expect(createSymbol).not.toHaveBeenCalled();
+  });
+
+  test('after saving an unchanged card', async () => {
+    await showMyCard();
+    const createSymbol = jest.spyOn(qrEncoder, 'create');
+    await press('Edit my card');
+    await press('Save');
+    expect(createSymbol).not.toHaveBeenCalled();
+  });
 });

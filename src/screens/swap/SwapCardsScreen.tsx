@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { MyCardCode } from '../../components/swap/MyCardCode';
 import { Scanner } from '../../components/swap/Scanner';
 import { SwapEventRow } from '../../components/swap/SwapEventRow';
@@ -25,7 +26,8 @@ export function SwapCardsScreen({
   route,
 }: StackScreenProps<'SwapCards'>): ReactElement {
   const { t } = useTranslation();
-  const myCard = useAppState(selectMyCard);
+  // Saving an unchanged card must not rebuild the code.
+  const myCard = useAppState(useShallow(selectMyCard));
   const [tab, setTab] = useState(route.params.tab);
   // Building a dense code is slow, so it stays mounted once it has been shown.
   const [wasCardShown, setWasCardShown] = useState(tab === 'myCard');
@@ -42,7 +44,14 @@ export function SwapCardsScreen({
 
   const openForm = () => navigation.navigate('MyCardForm');
   const eventRow = (
-    <SwapEventRow event={event} onChange={id => setChosenEventId(id ?? null)} />
+    <SwapEventRow
+      event={event}
+      onChange={id => setChosenEventId(id ?? null)}
+      onJoin={() => {
+        setChosenEventId(undefined);
+        navigation.navigate('JoinEvent', { shouldReturn: true });
+      }}
+    />
   );
 
   return (
