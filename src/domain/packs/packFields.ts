@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { createTextSchema } from '../text';
 
 /** Text limits count Unicode code points. */
-export const MAX_PACK_TITLE_LENGTH = 80;
+const MAX_PACK_TITLE_LENGTH = 80;
 export const MAX_PROMPT_LENGTH = 300;
 export const MAX_ANSWER_LENGTH = 300;
 

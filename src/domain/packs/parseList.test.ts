@@ -54,6 +54,18 @@ test.each([
   expect(parseCells(text)).toEqual([expected]);
 });
 
+test.each([
+  ['follow up 後續 追蹤', ['follow up', '後續 追蹤']],
+  ['尾牙\u3000year-end party', ['尾牙', 'year-end party']],
+  ['deadline (n.) 截止日期', ['deadline (n.)', '截止日期']],
+])('%s is split at the space between its scripts', (text, expected) => {
+  expect(parseCells(text)).toEqual([expected]);
+});
+
+test('a comma wins over a space between scripts', () => {
+  expect(parseCells('卡拉 OK,karaoke')).toEqual([['卡拉 OK', 'karaoke']]);
+});
+
 test('tabs win when commas are on more lines', () => {
   expect(parseList('a, b\t\nc, d\te').tables[0].separator).toBe('tab');
 });
@@ -84,6 +96,19 @@ test.each([
     { lastLine: 1, hasStrayQuote: true },
     { firstLine: 2, hasStrayQuote: false },
   ]);
+});
+
+test('a line with more than 200 quotes is marked and read literally', () => {
+  const [record] = parseRecords('"a",'.repeat(101));
+  expect(record).toMatchObject({
+    cells: Array(101).fill('"a"'),
+    hasStrayQuote: true,
+  });
+});
+
+test('a multi-line cell is read when many quoted cells follow it', () => {
+  const text = `Poem,"one\ntwo"\n${'"a","b","c"\n'.repeat(50)}`;
+  expect(parseCells(text)[0]).toEqual(['Poem', 'one\ntwo']);
 });
 
 test.each([

@@ -5,6 +5,12 @@ import { readRecords, type ListRecord } from './readRecords';
 /** In Unicode code points. */
 export const MAX_LIST_LENGTH = 100_000;
 
+/** A private-use character, which pasted text does not contain. */
+const BOUNDARY_MARK = '\uf8fe';
+/** Spaces between Latin and Chinese text, in either order. */
+const SCRIPT_BOUNDARY =
+  /([a-z.)])[ \u3000]+(?=[\u3400-\u9fff])|([\u3400-\u9fff])[ \u3000]+(?=[a-z])/i;
+
 /**
  * The forms of each separator, which one list may mix. Separators that are
  * rarer inside ordinary text come first, and win a tie.
@@ -17,6 +23,8 @@ const DELIMITERS = {
   dash: [' - ', ' – ', ' — ', '——'],
   comma: [',', '，', '、'],
   colon: [': ', '：'],
+  // `markScriptBoundary` replaces the separating space with this character.
+  space: [BOUNDARY_MARK],
 } satisfies Record<string, string[]>;
 
 /** The byte order mark, and the zero-width space of text copied from web pages. */
@@ -49,7 +57,17 @@ function scoreTable(table: ListTable): number {
   return countPairs(table) * (table.separator === 'tab' ? 2 : 1);
 }
 
-function readTable(lines: readonly string[], separator: Separator): ListTable {
+/** Vocabulary lists such as "follow up 追蹤" separate their cells only by script. */
+function markScriptBoundary(line: string): string {
+  return line && line.replace(SCRIPT_BOUNDARY, `$1$2${BOUNDARY_MARK}`);
+}
+
+function readTable(
+  pastedLines: readonly string[],
+  separator: Separator,
+): ListTable {
+  const lines =
+    separator === 'space' ? pastedLines.map(markScriptBoundary) : pastedLines;
   const nonEmptyLines = lines.filter(Boolean);
   const [mostFrequent, ...others] = DELIMITERS[separator]
     .map(delimiter => ({

@@ -12,6 +12,30 @@ export interface ListRecord {
 
 /** Bounds how far an unclosed quote is followed. */
 const MAX_RECORD_LINE_COUNT = 50;
+/** Bounds the parse time: Papa Parse rescans its input for each stray quote. */
+const MAX_RECORD_QUOTE_COUNT = 200;
+
+/** Stops counting one past `MAX_RECORD_QUOTE_COUNT`. */
+function countQuotes(line: string): number {
+  return line.split('"', MAX_RECORD_QUOTE_COUNT + 2).length - 1;
+}
+
+/** Joins the lines that a multi-line record at `lineIndex` can span. */
+function joinRecordLines(lines: readonly string[], lineIndex: number): string {
+  const recordLines: string[] = [];
+  let quoteCount = 0;
+  for (const line of lines.slice(
+    lineIndex,
+    lineIndex + MAX_RECORD_LINE_COUNT,
+  )) {
+    quoteCount += countQuotes(line);
+    if (quoteCount > MAX_RECORD_QUOTE_COUNT) {
+      break;
+    }
+    recordLines.push(line);
+  }
+  return recordLines.join('\n');
+}
 
 function cleanCells(cells: readonly string[] = []): string[] {
   const cleanedCells = cells.map(cell => cell.trim());
@@ -59,10 +83,7 @@ function parseQuotedRecord(
   const lineResult = parseFirstRecord(lines[lineIndex] ?? '', delimiter);
   const isUnclosed = lineResult.errors[0]?.code === 'MissingQuotes';
   const { data, errors } = isUnclosed
-    ? parseFirstRecord(
-        lines.slice(lineIndex, lineIndex + MAX_RECORD_LINE_COUNT).join('\n'),
-        delimiter,
-      )
+    ? parseFirstRecord(joinRecordLines(lines, lineIndex), delimiter)
     : lineResult;
   const [cells = []] = data;
   // Two stray quotes on different lines look like one multi-line cell.
@@ -78,9 +99,11 @@ function readRecord(
   delimiter: string,
 ): ListRecord {
   const line = lines[lineIndex] ?? '';
-  const quotedCells = /["“]/.test(line)
-    ? parseQuotedRecord(lines, lineIndex, delimiter)
-    : undefined;
+  const hasExcessQuotes = countQuotes(line) > MAX_RECORD_QUOTE_COUNT;
+  const quotedCells =
+    !hasExcessQuotes && /["“]/.test(line)
+      ? parseQuotedRecord(lines, lineIndex, delimiter)
+      : undefined;
   // Without valid quoting the line is read literally, so it absorbs no other line.
   const cells = quotedCells ?? line.split(delimiter);
   return {
@@ -88,7 +111,8 @@ function readRecord(
     lastLine: lineIndex + cells.join('').split('\n').length,
     cells: cleanCells(cells),
     hasStrayQuote:
-      !quotedCells && cells.some(cell => cell.split('"').length % 2 === 0),
+      hasExcessQuotes ||
+      (!quotedCells && cells.some(cell => countQuotes(cell) % 2 === 1)),
   };
 }
 

@@ -79,6 +79,7 @@ export const packs = {
       dash: 'Dash',
       comma: 'Comma',
       colon: 'Colon',
+      space: 'Space',
     },
     problems: {
       promptMissing: 'No prompt on this line',

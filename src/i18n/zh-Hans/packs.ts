@@ -15,7 +15,7 @@ export const packs: Translation<typeof english> = {
   delete: '删除卡包',
   deleteTitle: '删除“{{title}}”？',
   deleteMessage_other:
-    '其中的 {{count}} 项和练习进度也会一并删除，且无法撤销。',
+    '其中的 {{count}} 项和练习进度也会一并删除，且无法恢复。',
   deleteEmptyMessage: '这个卡包里没有条目。',
   deleted: '已删除卡包',
   added_other: '已添加 {{count}} 项',
@@ -35,7 +35,7 @@ export const packs: Translation<typeof english> = {
     saved: '已保存条目',
     delete: '删除条目',
     deleteTitle: '删除这个条目？',
-    deleteMessage: '它的练习进度也会一并删除，且无法撤销。',
+    deleteMessage: '它的练习进度也会一并删除，且无法恢复。',
     deleted: '已删除条目',
   },
   paste: {
@@ -75,6 +75,7 @@ export const packs: Translation<typeof english> = {
       dash: '破折号',
       comma: '逗号',
       colon: '冒号',
+      space: '空格',
     },
     problems: {
       promptMissing: '这一行没有题目',

@@ -75,6 +75,7 @@ export const packs: Translation<typeof english> = {
       dash: '破折號',
       comma: '逗號',
       colon: '冒號',
+      space: '空格',
     },
     problems: {
       promptMissing: '這一行沒有題目',
