@@ -57,7 +57,7 @@ export function NameFields({ form, personId }: Props): ReactElement {
         onChangeText={refreshPinyin}
         onSubmitEditing={() => setFocus('altName')}
       />
-      <NamesakeNotice control={control} personId={personId} />
+      <NamesakeNotice control={control} field="name" personId={personId} />
       <FormTextField
         {...INPUT_PROPS}
         control={control}
@@ -68,6 +68,7 @@ export function NameFields({ form, personId }: Props): ReactElement {
         onChangeText={refreshPinyin}
         onSubmitEditing={() => setFocus('pinyin')}
       />
+      <NamesakeNotice control={control} field="altName" personId={personId} />
       <FormTextField
         {...INPUT_PROPS}
         control={control}

@@ -14,12 +14,14 @@ import { PersonAvatar } from './PersonAvatar';
 
 interface Props {
   control: Control<PersonFields>;
+  field: 'name' | 'altName';
   personId?: string;
 }
 
-/** Shows who already has the typed name. It does not prevent saving. */
+/** Shows who already has the name in `field`. It does not prevent saving. */
 export function NamesakeNotice({
   control,
+  field,
   personId,
 }: Props): ReactElement | null {
   const { t } = useTranslation();
@@ -28,9 +30,20 @@ export function NamesakeNotice({
   const [findNamesakes] = useState(() =>
     selectNamesakeFinder(store.getState()),
   );
-  const name = nameSchema.safeParse(useWatch({ control, name: 'name' })).data;
+  const [name, altName] = useWatch({ control, name: ['name', 'altName'] });
+
+  function findNamesake(text: string) {
+    const validName = nameSchema.safeParse(text).data;
+    return (
+      validName && findNamesakes(validName).find(({ id }) => id !== personId)
+    );
+  }
+
+  // One notice is enough when both names match.
   const namesake =
-    name && findNamesakes(name).find(({ id }) => id !== personId);
+    field === 'name'
+      ? findNamesake(name)
+      : !findNamesake(name) && findNamesake(altName);
   if (!namesake) {
     return null;
   }

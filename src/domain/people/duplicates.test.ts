@@ -20,6 +20,7 @@ const DIFFERENT_NAMES = [
   ['杨林', '林杨'],
   ['Amy Lee', 'May Lee'],
   ['Ana', 'Ana Lee'],
+  ['Amy 王', 'Ben 王'],
   ['?', '!'],
 ];
 
@@ -28,6 +29,8 @@ test.each([
   ['Xiao Ming Wang', 'Wang Xiaoming'],
   ['Ana Lee', 'AnaLee'],
   ['王芳', '芳 王'],
+  ['陳怡君 Joyce Chen', '陈怡君'],
+  ['張家豪', 'Kevin 張家豪'],
 ])('saved %j is found as %j', (savedName, name) => {
   expect(findNamesakes({ name: savedName }, name)).toHaveLength(1);
 });

@@ -16,7 +16,7 @@ function removeTones(pinyin: string): string {
 }
 
 /** Returns the pinyin of the name or, if it is not Chinese, of the alternate name. */
-export function derivePinyin({ name, altName }: PersonNames): string {
+function derivePinyin({ name, altName }: PersonNames): string {
   return getNamePinyin(name) || getNamePinyin(altName);
 }
 

@@ -27,3 +27,10 @@ test('Latin names and queries load neither dictionary', () => {
   );
   expect(loadDictionary).not.toHaveBeenCalled();
 });
+
+test.each([
+  ['吳佩珊(行銷)', 'wu pei shan'],
+  ['Kevin（張家豪）', 'zhang jia hao'],
+])('the pinyin of bracketed %s covers only the name', (name, expected) => {
+  expect(getNamePinyin(name)).toBe(expected);
+});

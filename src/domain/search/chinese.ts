@@ -5,6 +5,7 @@ const HAN_CHARACTER = /\p{Script=Han}/u;
 const HAN_CHARACTERS = /\p{Script=Han}/gu;
 /** Spaces inside a Chinese name do not start another name. */
 const HAN_NAMES = /\p{Script=Han}(?:\s*\p{Script=Han})*/gu;
+const OPENING_BRACKET = /[(（[【]/;
 /** Excludes characters that conversion gives another reading: 乾 qian becomes 干 gan. */
 const CONVERTIBLE_TEXT = /[^乾瞭]+/g;
 
@@ -69,9 +70,13 @@ export function listReadings(name: string): string[] {
   ];
 }
 
-/** Returns the pinyin of the Chinese part of `name`, or "" if there is none. */
+/**
+ * Returns the pinyin of the Chinese part of `name`, or "" if there is none. A
+ * bracketed remark after that part, as in 吳佩珊(行銷), is left out.
+ */
 export function getNamePinyin(name: string): string {
-  const hanText = name.match(HAN_NAMES)?.join(',') ?? '';
+  const namePart = name.split(OPENING_BRACKET).find(hasHanCharacter) ?? '';
+  const hanText = namePart.match(HAN_NAMES)?.join(',') ?? '';
   const reading = replaceHanWithPinyin(simplifyForReading(hanText), 'head');
   return (reading.match(/[a-zü]+/g) ?? []).join(' ');
 }

@@ -10,7 +10,6 @@ export const personForm = {
   notePlaceholder: 'What will help you remember?',
   showNote: 'Show note in practice',
   saved: 'Saved {{name}}',
-  duplicate: 'Already saved',
   duplicateMessage:
     'Someone with this name is already saved. Saving adds another person.',
   duplicateEditMessage: 'Someone else has this name too.',

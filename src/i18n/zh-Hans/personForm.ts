@@ -13,7 +13,6 @@ export const personForm: Translation<typeof english> = {
   notePlaceholder: '什么能帮你记住对方？',
   showNote: '练习时显示备注',
   saved: '已保存 {{name}}',
-  duplicate: '已保存过',
   duplicateMessage: '已有同名的人。保存后会再添加一位。',
   duplicateEditMessage: '还有另一位同名的人。',
 };

@@ -13,7 +13,6 @@ export const personForm: Translation<typeof english> = {
   notePlaceholder: '什麼能幫你記住對方？',
   showNote: '練習時顯示備註',
   saved: '已儲存 {{name}}',
-  duplicate: '已儲存過',
   duplicateMessage: '已經有同名的人。儲存後會再新增一位。',
   duplicateEditMessage: '還有另一位同名的人。',
 };
