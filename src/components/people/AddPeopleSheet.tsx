@@ -5,10 +5,15 @@ import { ActionSheet, type SheetAction } from '../ui';
 
 interface Props {
   isVisible: boolean;
+  /** Called before the screen of the chosen source opens. */
+  onChoose(): void;
   onClose(): void;
 }
 
-export function AddPeopleSheet(props: Props): ReactElement {
+export function AddPeopleSheet({
+  onChoose,
+  ...sheetProps
+}: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const actions: SheetAction[] = [
@@ -44,6 +49,16 @@ export function AddPeopleSheet(props: Props): ReactElement {
     },
   ];
   return (
-    <ActionSheet title={t('people.add.title')} actions={actions} {...props} />
+    <ActionSheet
+      title={t('people.add.title')}
+      actions={actions.map(action => ({
+        ...action,
+        onPress() {
+          onChoose();
+          action.onPress();
+        },
+      }))}
+      {...sheetProps}
+    />
   );
 }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { PERU, readStoredItems, renderPackDetail } from '../../../test/packs';
-import { press, pressInDialog, typeText } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  press,
+  pressInDialog,
+  typeText,
+} from '../../../test/renderApp';
 
 async function chooseMenuAction(label) {
   const services = await renderPackDetail([PERU]);
@@ -27,4 +32,14 @@ test('cancelling the deletion keeps the items', async () => {
   const services = await chooseMenuAction('Delete pack');
   await pressInDialog('Cancel');
   expect(await readStoredItems(services)).toHaveLength(1);
+});
+
+test('a slow deletion does not leave the Packs tab after the pack was left', async () => {
+  const services = await chooseMenuAction('Delete pack');
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await pressInDialog('Delete');
+  await press('Back');
+  releaseWrites();
+  await flushUpdates();
+  expect(screen.getByText('No packs yet')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import { useAppState } from '../../hooks/useAppState';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectPackItems } from '../../store/selectors/packs';
 import { spacing } from '../../theme/tokens';
+import { closeScreen } from '../closeScreen';
 
 export function PackDetailScreen({
   navigation,
@@ -37,7 +38,7 @@ export function PackDetailScreen({
       <PackMenu
         pack={pack}
         itemCount={items.length}
-        onDeleted={navigation.goBack}
+        onDeleted={() => closeScreen(navigation)}
       />
     </Header>
   );

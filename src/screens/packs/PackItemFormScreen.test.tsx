@@ -5,7 +5,12 @@ import {
   readStoredItems,
   renderPackDetail,
 } from '../../../test/packs';
-import { press, pressInDialog, typeText } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  press,
+  pressInDialog,
+  typeText,
+} from '../../../test/renderApp';
 
 async function openNewItem() {
   const services = await renderPackDetail();
@@ -105,4 +110,16 @@ test('an item with unsaved edits can be deleted', async () => {
   await press('Delete item');
   await pressInDialog('Delete');
   expect(screen.getByText('No items yet')).toBeVisible();
+});
+
+test('a slow save closes no other screen after the form was left', async () => {
+  const services = await openNewItem();
+  await typeItem(PERU);
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await press('Save');
+  await press('Close');
+  await pressInDialog('Discard');
+  releaseWrites();
+  await flushUpdates();
+  expect(screen.getByLabelText('Peru, Lima, Box 1')).toBeVisible();
 });

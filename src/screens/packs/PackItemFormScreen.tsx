@@ -28,6 +28,7 @@ import { sizes, spacing } from '../../theme/tokens';
 import { addPackItems } from '../../usecases/packs/addPackItems';
 import { updatePackItem } from '../../usecases/packs/updatePackItem';
 import type { PhotoChange } from '../../usecases/storage/photoChange';
+import { closeScreen } from '../closeScreen';
 
 export function PackItemFormScreen({
   navigation,
@@ -55,7 +56,7 @@ export function PackItemFormScreen({
 
   function leaveScreen() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   function finishEditing() {
@@ -109,7 +110,7 @@ export function PackItemFormScreen({
             <Button
               variant="tinted"
               label={t('packs.item.saveAndAdd')}
-              style={styles.button}
+              style={[styles.button, styles.secondaryButton]}
               onPress={() => save.runAction(startNextItem)}
             />
           )}
@@ -170,5 +171,6 @@ export function PackItemFormScreen({
 const styles = StyleSheet.create({
   input: { minHeight: sizes.control },
   buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  secondaryButton: { flexShrink: 1 },
 });

@@ -5,7 +5,12 @@ import {
   readStoredItems,
   renderPackDetail,
 } from '../../../test/packs';
-import { press, typeText } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  pressInDialog,
+  press,
+  typeText,
+} from '../../../test/renderApp';
 
 async function previewList(text, savedItems) {
   const services = await renderPackDetail(savedItems);
@@ -83,4 +88,16 @@ test('a failed write can be retried from the preview', async () => {
   services.keyValueStore.failNextWrite();
   await saveList(services);
   expect(await saveList(services)).toMatchObject([PERU]);
+});
+
+test('a slow save closes no other screen after the list was left', async () => {
+  const services = await previewList('Peru,Lima');
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await press('Save 1 item');
+  await press('Back');
+  await press('Close');
+  await pressInDialog('Discard');
+  releaseWrites();
+  await flushUpdates();
+  expect(screen.getByLabelText('Peru, Lima, Box 1')).toBeVisible();
 });

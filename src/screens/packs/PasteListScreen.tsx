@@ -23,6 +23,7 @@ import { useAction } from '../../hooks/useAction';
 import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { addPackItems } from '../../usecases/packs/addPackItems';
+import { closeScreen } from '../closeScreen';
 
 /** Fixed, so that a long list scrolls inside the field and its error stays in view. */
 const INPUT_HEIGHT = spacing.xxl * 4;
@@ -43,7 +44,7 @@ export function PasteListScreen({
     await addPackItems(context, packId, items);
     showToast({ message: t('packs.added', { count: items.length }) });
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   });
 
   if (parseResult?.tables) {

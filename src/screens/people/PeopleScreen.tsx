@@ -144,6 +144,8 @@ export function PeopleScreen({
       />
       <AddPeopleSheet
         isVisible={isAddSheetVisible}
+        // A filter would hide the new people.
+        onChoose={() => setFilter({ query: '' })}
         onClose={() => setIsAddSheetVisible(false)}
       />
     </Screen>

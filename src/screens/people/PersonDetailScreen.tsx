@@ -23,6 +23,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 import { deletePeople } from '../../usecases/people/deletePeople';
 import { resetProgress } from '../../usecases/practice/resetProgress';
+import { closeScreen } from '../closeScreen';
 
 /** The two buttons stack on a phone too narrow for both. */
 const MIN_ACTION_WIDTH = 160;
@@ -47,10 +48,7 @@ export function PersonDetailScreen({
   const deletion = useAction(async (name: string) => {
     await deletePeople(context, [personId]);
     showToast({ message: t('people.detail.deleted', { name }) });
-    // The user can go back during a slow write.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   });
 
   function openForm() {

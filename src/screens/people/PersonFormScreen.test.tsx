@@ -94,8 +94,12 @@ test('edited pinyin stops following the name', async () => {
 });
 
 describe('with 陳偉 saved', () => {
+  let services;
+
   beforeEach(async () => {
-    await renderApp(context => seedPerson(context, { name: '陳偉' }));
+    services = await renderApp(context =>
+      seedPerson(context, { name: '陳偉' }),
+    );
     await press('People');
   });
 
@@ -104,6 +108,39 @@ describe('with 陳偉 saved', () => {
     await press(/^Add manually/);
     await typeText('Name', '陈伟');
     expect(screen.getByText(/already saved/)).toBeVisible();
+  });
+
+  test.each([
+    ['the alternate name', 'Wayne Chen'],
+    ['both names', '陈伟'],
+  ])('a match of %s is marked once', async (_, name) => {
+    await press('Add people');
+    await press(/^Add manually/);
+    await typeText('Name', name);
+    await typeText('Alternate name', '陳偉');
+    expect(screen.getByText(/already saved/)).toBeVisible();
+  });
+
+  test('a person added during a search is listed', async () => {
+    await typeText('Search people', 'chen');
+    await press('Add people');
+    await press(/^Add manually/);
+    await typeText('Name', 'Ana');
+    await press('Save');
+    expect(screen.getByText('Ana')).toBeVisible();
+  });
+
+  test('a slow save closes no other screen after the form was left', async () => {
+    await press(/^陳偉/);
+    await press('Edit');
+    const releaseWrites = services.keyValueStore.blockWrites();
+    await typeText('Note', 'Cycles');
+    await press('Save');
+    await press('Close');
+    await pressInDialog('Discard');
+    releaseWrites();
+    await flushUpdates();
+    expect(screen.getByLabelText('Reset progress')).toBeVisible();
   });
 
   test('the person being edited is not their own duplicate', async () => {

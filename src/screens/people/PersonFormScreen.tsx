@@ -31,6 +31,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { addPeople } from '../../usecases/people/addPeople';
 import { updatePerson } from '../../usecases/people/updatePerson';
 import type { PhotoChange } from '../../usecases/storage/photoChange';
+import { closeScreen } from '../closeScreen';
 
 export function PersonFormScreen({
   navigation,
@@ -66,7 +67,7 @@ export function PersonFormScreen({
       }
       showToast({ message: t('personForm.saved', { name: fields.name }) });
       allowLeaving();
-      navigation.goBack();
+      closeScreen(navigation);
     }),
   );
 
