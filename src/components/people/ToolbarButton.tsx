@@ -4,6 +4,9 @@ import { useTheme } from '../../context/ThemeProvider';
 import { radii, sizes, spacing, type Tone } from '../../theme/tokens';
 import { Icon, Text, Touchable, type IconName } from '../ui';
 
+/** Four buttons share the screen width, which bounds their text. */
+const MAX_BUTTON_FONT_SCALE = 1.5;
+
 interface Props {
   icon: IconName;
   text: string;
@@ -32,7 +35,12 @@ export function ToolbarButton({
       style={[styles.button, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name={icon} color={tone} />
-      <Text preset="captionStrong" color={tone} isCentered>
+      <Text
+        preset="captionStrong"
+        color={tone}
+        isCentered
+        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+      >
         {text}
       </Text>
     </Touchable>

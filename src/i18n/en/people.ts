@@ -39,7 +39,7 @@ export const people = {
     start: 'Select people',
     count: '{{count}} selected',
     selectAll: 'Select all',
-    deselectAll: 'Deselect all',
+    deselectAll: 'Clear',
     limit: 'Up to {{limit}} people at a time',
     limitReached: '{{limit}} is the most you can select at a time',
     untag: 'Untag',

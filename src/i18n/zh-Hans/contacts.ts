@@ -2,7 +2,7 @@ import type { contacts as english } from '../en/contacts';
 import type { Translation } from '../translation';
 
 export const contacts: Translation<typeof english> = {
-  title: '从通讯录导入',
+  title: '从通讯录添加',
   continue: '继续',
   explanation: {
     title: '添加你已经认识的人',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const people: Translation<typeof english> = {
   emptyTitle: '还没有人物',
-  emptyMessage: '从一张合影或名单开始。一切都只留在这部手机上。',
+  emptyMessage: '从一张合影或名单开始。\n一切都只留在这部手机上。',
   swapCards: '交换名片',
   add: {
     title: '添加人物',
@@ -21,7 +21,7 @@ export const people: Translation<typeof english> = {
   views: {
     all: '全部',
     events: '活动',
-    box: '按盒查看',
+    box: '记忆盒',
   },
   search: {
     label: '搜索人物',
@@ -34,14 +34,14 @@ export const people: Translation<typeof english> = {
   },
   filter: {
     tag: '标签 {{tag}}',
-    emptyBoxTitle: '这个盒里还没有人',
+    emptyBoxTitle: '这一盒里还没有人',
     emptyBoxMessage: '每记住一次，名字就升一盒。',
   },
   selection: {
     start: '选择人物',
     count: '已选 {{count}} 人',
     selectAll: '全选',
-    deselectAll: '取消全选',
+    deselectAll: '清除',
     limit: '一次最多 {{limit}} 人',
     limitReached: '已达上限：一次最多选择 {{limit}} 人',
     untag: '移除标签',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const people: Translation<typeof english> = {
   emptyTitle: '還沒有人物',
-  emptyMessage: '從一張合照或名單開始。一切都只留在這支手機上。',
+  emptyMessage: '從一張合照或名單開始。\n一切都只留在這支手機上。',
   swapCards: '交換名片',
   add: {
     title: '新增人物',
@@ -21,7 +21,7 @@ export const people: Translation<typeof english> = {
   views: {
     all: '全部',
     events: '活動',
-    box: '依盒檢視',
+    box: '記憶盒',
   },
   search: {
     label: '搜尋人物',
@@ -34,14 +34,14 @@ export const people: Translation<typeof english> = {
   },
   filter: {
     tag: '標籤 {{tag}}',
-    emptyBoxTitle: '這個盒裡還沒有人',
+    emptyBoxTitle: '這一盒裡還沒有人',
     emptyBoxMessage: '每記住一次，名字就升一盒。',
   },
   selection: {
     start: '選取人物',
     count: '已選 {{count}} 人',
     selectAll: '全選',
-    deselectAll: '取消全選',
+    deselectAll: '清除',
     limit: '一次最多 {{limit}} 人',
     limitReached: '已達上限：一次最多選取 {{limit}} 人',
     untag: '移除標籤',

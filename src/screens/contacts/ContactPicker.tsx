@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { ContactRows } from '../../components/contacts/ContactRows';
 import { ImportProgress } from '../../components/contacts/ImportProgress';
 import { NamesakeWarning } from '../../components/contacts/NamesakeWarning';
@@ -29,6 +35,9 @@ import {
 import type { ContactList } from '../../usecases/contacts/loadContactList';
 import { useContactSelection } from './useContactSelection';
 
+/** A share of the window height. Many tags or large text would push out the rows. */
+const MAX_OPTIONS_HEIGHT_SHARE = 0.2;
+
 interface Props {
   header: ReactElement;
   list: ContactList;
@@ -47,6 +56,7 @@ export function ContactPicker({
   const navigation = useNavigation();
   const context = useAppContext();
   const showToast = useShowToast();
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const [isSearchFocused, setIsSearchFocused] = useState(false);
   // On a small phone, the keyboard leaves no room for both rows and chips.
@@ -106,13 +116,17 @@ export function ContactPicker({
         selectedCount > 0 && (
           <>
             {!isTyping && (
-              <>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={{ maxHeight: height * MAX_OPTIONS_HEIGHT_SHARE }}
+                contentContainerStyle={styles.options}
+              >
                 <NamesakeWarning
                   contacts={list.contacts}
                   selectedIds={selection.selectedIds}
                 />
                 <BatchGroupChips groups={groups} onChange={setGroups} />
-              </>
+              </ScrollView>
             )}
             <Button
               label={t('contacts.import', { count: selectedCount })}
@@ -157,4 +171,5 @@ export function ContactPicker({
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.md },
+  options: { gap: spacing.sm },
 });
