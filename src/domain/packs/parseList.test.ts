@@ -57,6 +57,7 @@ test.each([
 test.each([
   ['follow up 後續 追蹤', ['follow up', '後續 追蹤']],
   ['尾牙\u3000year-end party', ['尾牙', 'year-end party']],
+  ['1. 加班 overtime', ['1. 加班', 'overtime']],
   ['deadline (n.) 截止日期', ['deadline (n.)', '截止日期']],
 ])('%s is split at the space between its scripts', (text, expected) => {
   expect(parseCells(text)).toEqual([expected]);

@@ -9,7 +9,7 @@ export const MAX_LIST_LENGTH = 100_000;
 const BOUNDARY_MARK = '\uf8fe';
 /** Spaces between Latin and Chinese text, in either order. */
 const SCRIPT_BOUNDARY =
-  /([a-z.)])[ \u3000]+(?=[\u3400-\u9fff])|([\u3400-\u9fff])[ \u3000]+(?=[a-z])/i;
+  /([a-z][.)]*)[ \u3000]+(?=[\u3400-\u9fff])|([\u3400-\u9fff])[ \u3000]+(?=[a-z])/i;
 
 /**
  * The forms of each separator, which one list may mix. Separators that are
