@@ -1,8 +1,20 @@
 /** Corrects the two ways in which the browser renders the app unlike a phone. */
 const PHONE_STYLES = `
-  /* react-native-web ignores thumbColor while a switch is on. */
+  /* react-native-web draws a small switch, and ignores thumbColor while it is on. */
+  div:has(> input[role='switch']),
+  div:has(> input[role='switch']) > :first-child {
+    width: 50px !important;
+    height: 30px !important;
+    border-radius: 15px !important;
+  }
   div:has(+ input[role='switch']) {
+    width: 26px !important;
+    height: 26px !important;
+    margin-left: 2px !important;
     background-color: #ffffff !important;
+  }
+  div:has(+ input[role='switch']:checked) {
+    margin-left: -28px !important;
   }
 
   /*

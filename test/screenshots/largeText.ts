@@ -1,6 +1,6 @@
 /**
- * Imitates the phone's 200% text size, which react-native-web lacks. As on the
- * phone, display sizes grow by 40%, and icons, initials and tab labels not at all.
+ * Imitates the phone's 200% text size, which react-native-web lacks. It reads
+ * each text's scaling props from React, since they do not reach the DOM.
  */
 export function setLargeText(page, isEnabled) {
   return page.evaluate(shouldEnlarge => {
@@ -9,20 +9,23 @@ export function setLargeText(page, isEnabled) {
       delete element.dataset.originalStyle;
     }
     const elements = shouldEnlarge
-      ? document.querySelectorAll('div[dir="auto"], h1, input, textarea')
+      ? document.querySelectorAll('[dir="auto"], input, textarea')
       : [];
     for (const element of elements) {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      const isInitials =
-        element.parentElement.ariaHidden === 'true' && element.style.fontSize;
-      if (
-        fontFamily.includes('Ionicons') ||
-        isInitials ||
-        element.closest('a[role="tab"]')
-      ) {
-        continue;
+      let fiber =
+        element[
+          Object.keys(element).find(key => key.startsWith('__reactFiber'))
+        ];
+      let props = {};
+      for (let depth = 0; fiber && depth < 5; depth += 1) {
+        props = { ...fiber.memoizedProps, ...props };
+        fiber = fiber.return;
       }
-      const scale = parseFloat(fontSize) >= 24 ? 1.4 : 2;
+      const scale =
+        props.allowFontScaling === false
+          ? 1
+          : (props.maxFontSizeMultiplier ?? 2);
+      const { fontSize, lineHeight } = getComputedStyle(element);
       element.dataset.originalStyle = JSON.stringify({
         fontSize: element.style.fontSize,
         lineHeight: element.style.lineHeight,

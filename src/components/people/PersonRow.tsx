@@ -43,13 +43,8 @@ export const PersonRow = memo(function PersonRowContent({
         role={isSelectable ? 'checkbox' : 'button'}
         aria-checked={isSelected}
         leading={<PersonAvatar person={person} />}
-        trailing={
-          isSelectable ? (
-            <SelectionMark isSelected={isSelected} />
-          ) : (
-            <BoxBadge box={box} />
-          )
-        }
+        badge={!isSelectable && <BoxBadge box={box} />}
+        trailing={isSelectable && <SelectionMark isSelected={isSelected} />}
         onPress={() => onPress(person.id)}
         onLongPress={() => onLongPress?.(person.id)}
       />

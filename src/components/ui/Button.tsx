@@ -8,7 +8,13 @@ import { useTheme } from '../../context/ThemeProvider';
 import { createStyles } from '../../hooks/createStyles';
 import { fixedColors, radii, sizes, spacing } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
-import { getContentColor, Text, type ContentColor } from './Text';
+import {
+  COMPACT_FONT_SCALE,
+  getContentColor,
+  MAX_FONT_SCALE,
+  Text,
+  type ContentColor,
+} from './Text';
 import { Touchable } from './Touchable';
 
 const CONTENT_COLORS = {
@@ -56,6 +62,9 @@ export function Button({
       {icon && !isPending && <Icon name={icon} color={color} />}
       <Text
         preset="bodyStrong"
+        maxFontSizeMultiplier={
+          variant === 'plain' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE
+        }
         color={color}
         isCentered
         style={[styles.label, variant === 'inverse' && styles.inverseLabel]}

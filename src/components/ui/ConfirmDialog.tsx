@@ -43,29 +43,27 @@ export function ConfirmDialog({
       onHidden={runDeferredAction}
     >
       <View role="alertdialog" testID="confirmDialog" style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={styles.text}>
           <Text role="heading" preset="heading">
             {title}
           </Text>
-          <Text color="muted" style={styles.message}>
-            {message}
-          </Text>
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => {
-              deferAction(onConfirm);
-              onClose();
-            }}
-          />
-          {cancelLabel !== null && (
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="secondary"
-              onPress={onClose}
-            />
-          )}
+          <Text color="muted">{message}</Text>
         </ScrollView>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => {
+            deferAction(onConfirm);
+            onClose();
+          }}
+        />
+        {cancelLabel !== null && (
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="secondary"
+            onPress={onClose}
+          />
+        )}
       </View>
     </Overlay>
   );
@@ -76,10 +74,11 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     alignSelf: 'center',
     width: '86%',
     maxWidth: sizes.dialogWidth,
-    maxHeight: '80%',
+    maxHeight: '85%',
+    gap: spacing.sm,
+    padding: spacing.lg,
     borderRadius: radii.xl,
     backgroundColor: isDark ? colors.surface : colors.background,
   },
-  content: { gap: spacing.sm, padding: spacing.lg },
-  message: { marginBottom: spacing.sm },
+  text: { gap: spacing.sm, paddingBottom: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 
 interface TabHeaderProps {
   title: string;
@@ -51,7 +51,12 @@ export function Header({
       />
       <View style={styles.title}>
         {title ? (
-          <Text role="heading" preset="bodyStrong" numberOfLines={1}>
+          <Text
+            role="heading"
+            preset="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {title}
           </Text>
         ) : null}

@@ -5,6 +5,8 @@ import { Icon } from './Icon';
 import { Text, type ContentColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+const MIN_TEXT_WIDTH = 120;
+
 export interface ListRowProps extends Partial<
   Omit<TouchableProps, 'children'>
 > {
@@ -13,7 +15,9 @@ export interface ListRowProps extends Partial<
   subtitle?: string;
   /** A current setting, shown before `trailing`. */
   value?: string;
-  /** Limits the title and subtitle, for rows of long lists. */
+  /** Like `value`, it moves below the text when the row is too narrow for both. */
+  badge?: ReactNode;
+  /** Limits the subtitle, and the title to at least two lines, for rows of long lists. */
   maxLineCount?: number;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -26,6 +30,7 @@ export function ListRow({
   titleColor,
   subtitle,
   value,
+  badge,
   maxLineCount,
   leading,
   trailing,
@@ -37,30 +42,28 @@ export function ListRow({
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <Text
-          preset="bodyStrong"
-          color={titleColor}
-          numberOfLines={maxLineCount}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text preset="secondary" color="muted" numberOfLines={maxLineCount}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.text, !value && styles.flexibleText]}>
+          <Text
+            preset="bodyStrong"
+            color={titleColor}
+            numberOfLines={maxLineCount && Math.max(maxLineCount, 2)}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text preset="secondary" color="muted" numberOfLines={maxLineCount}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text preset="secondary" color="muted" numberOfLines={2}>
+            {value}
           </Text>
         ) : null}
+        {badge}
       </View>
-      {value ? (
-        <Text
-          preset="secondary"
-          color="muted"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" color="muted" />}
     </>
@@ -88,6 +91,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: sizes.rowGap,
   },
-  text: { flex: 1 },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: sizes.rowGap,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, maxWidth: '100%' },
+  flexibleText: { flexBasis: MIN_TEXT_WIDTH, flexShrink: 1, minWidth: 0 },
 });

@@ -12,7 +12,7 @@ import {
 } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { MAX_FONT_SCALE } from './Text';
+import { COMPACT_FONT_SCALE } from './Text';
 
 interface Props {
   label: string;
@@ -36,7 +36,7 @@ export function SearchField({ label, ...inputProps }: Props): ReactElement {
         returnKeyType="search"
         placeholderTextColor={colors.mutedText}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

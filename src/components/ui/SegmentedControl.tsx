@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStyles } from '../../hooks/createStyles';
 import { radii, spacing } from '../../theme/tokens';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -33,6 +33,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
                 preset="secondaryStrong"
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 color={isSelected ? 'default' : 'muted'}
                 isCentered
               >

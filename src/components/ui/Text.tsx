@@ -26,8 +26,8 @@ export function getContentColor(theme: Theme, color: ContentColor): string {
 }
 
 export const MAX_FONT_SCALE = 2;
-/** Display sizes are legible already; doubling them leaves no room for content. */
-const MAX_DISPLAY_FONT_SCALE = 1.4;
+/** For display sizes and bars, where doubling would leave no room for content. */
+export const COMPACT_FONT_SCALE = 1.4;
 
 interface Props extends TextProps {
   preset?: keyof typeof presets;
@@ -47,7 +47,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        isDisplaySize ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE
+        isDisplaySize ? COMPACT_FONT_SCALE : MAX_FONT_SCALE
       }
       style={[
         styles.text,
