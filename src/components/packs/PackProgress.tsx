@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeProvider';
-import { BOXES } from '../../domain/records';
 import {
-  getMemoryLevel,
+  countCardsAtLevel,
   MEMORY_LEVELS,
   type BoxCounts,
   type MemoryLevel,
@@ -21,10 +20,7 @@ interface LevelCount {
 export function countLevels(boxCounts: BoxCounts): LevelCount[] {
   return MEMORY_LEVELS.map(level => ({
     level,
-    count: BOXES.filter(box => getMemoryLevel(box) === level).reduce(
-      (total, box) => total + boxCounts[box],
-      0,
-    ),
+    count: countCardsAtLevel(boxCounts, level),
   })).filter(({ count }) => count > 0);
 }
 

@@ -1,4 +1,4 @@
-import type { Box } from '../records';
+import { BOXES, type Box } from '../records';
 
 export const MEMORY_LEVELS = ['slipping', 'learning', 'solid'] as const;
 
@@ -10,6 +10,16 @@ export function getMemoryLevel(box: Box): MemoryLevel {
     return 'slipping';
   }
   return box === 3 ? 'learning' : 'solid';
+}
+
+export function countCardsAtLevel(
+  boxCounts: BoxCounts,
+  level: MemoryLevel,
+): number {
+  return BOXES.filter(box => getMemoryLevel(box) === level).reduce(
+    (total, box) => total + boxCounts[box],
+    0,
+  );
 }
 
 export function createBoxCounts(getCount: (box: Box) => number): BoxCounts {

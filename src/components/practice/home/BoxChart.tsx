@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BOXES, type Box } from '../../../domain/records';
 import {
+  countCardsAtLevel,
   getMemoryLevel,
   MEMORY_LEVELS,
   type BoxCounts,
-  type MemoryLevel,
 } from '../../../domain/scheduling';
 import { spacing } from '../../../theme/tokens';
 import { Badge, Card, Section, Touchable } from '../../ui';
@@ -23,13 +23,6 @@ interface Props {
 export function BoxChart({ boxCounts, onOpenPeople }: Props): ReactElement {
   const { t } = useTranslation();
   const maxCount = Math.max(...Object.values(boxCounts));
-
-  function countLevel(level: MemoryLevel): number {
-    return BOXES.filter(box => getMemoryLevel(box) === level).reduce(
-      (total, box) => total + boxCounts[box],
-      0,
-    );
-  }
 
   function renderColumn(box: Box, index: number): ReactElement {
     const count = boxCounts[box];
@@ -83,7 +76,9 @@ export function BoxChart({ boxCounts, onOpenPeople }: Props): ReactElement {
             <Badge
               key={level}
               tone={level}
-              label={t(`practice.boxes.${level}`, { count: countLevel(level) })}
+              label={t(`practice.boxes.${level}`, {
+                count: countCardsAtLevel(boxCounts, level),
+              })}
             />
           ))}
         </View>
