@@ -42,6 +42,11 @@ describe('summarizeAnswers', () => {
     expect(result.promotedCount).toBe(2);
   });
 
+  test('does not count a forgotten card as promoted by its second rating', () => {
+    const answers = createAnswers(['ana', 1, 'forgot'], ['ana', 1, 'good']);
+    expect(summarizeAnswers(answers).promotedCount).toBe(0);
+  });
+
   test('counts only cards that were not solid before as newly solid', () => {
     expect(result.newlySolidCount).toBe(1);
   });

@@ -12,7 +12,7 @@ export interface SessionResult {
   cardCount: number;
   /** Each card counts once, by its first rating. */
   ratingCounts: Record<Rating, number>;
-  /** Cards that ended in a higher box than they started in. */
+  /** Cards whose first rating moved them to a higher box. */
   promotedCount: number;
   newlySolidCount: number;
   /** Cards first rated Forgot, then cards first rated Hard. */
@@ -34,15 +34,13 @@ export function buildQueue(
 }
 
 export function summarizeAnswers(answers: readonly Answer[]): SessionResult {
-  const finalStates = new Map(
-    answers.map(({ cardState }) => [cardState.itemId, cardState]),
-  );
+  const itemIds = new Set(answers.map(({ cardState }) => cardState.itemId));
   // Re-queued cards follow all others, so the leading answers are the first ones.
-  const firstAnswers = answers.slice(0, finalStates.size);
+  const firstAnswers = answers.slice(0, itemIds.size);
   const promotions = firstAnswers
-    .map(({ previousCardState: { itemId, box } }) => ({
-      startBox: box,
-      endBox: finalStates.get(itemId)!.box,
+    .map(({ previousCardState, cardState }) => ({
+      startBox: previousCardState.box,
+      endBox: cardState.box,
     }))
     .filter(({ startBox, endBox }) => endBox > startBox);
 
