@@ -28,7 +28,7 @@ export function ThemeOptions(): ReactElement {
             style={styles.option}
           >
             <ThemePreview preference={theme} isSelected={isSelected} />
-            <Text preset="secondaryStrong" isCentered>
+            <Text preset="secondaryStrong" isCentered style={styles.label}>
               {label}
             </Text>
             <SelectionMark isSelected={isSelected} />
@@ -42,4 +42,6 @@ export function ThemeOptions(): ReactElement {
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: spacing.md },
   option: { flex: 1, alignItems: 'center', gap: spacing.sm },
+  // Keeps the marks in one row when a label wraps.
+  label: { flexGrow: 1 },
 });

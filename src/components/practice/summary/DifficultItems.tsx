@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { PackItem, Person } from '../../../domain/records';
 import { useAppState } from '../../../hooks/useAppState';
@@ -19,17 +19,24 @@ import {
 } from '../../ui';
 
 const FACE_SIZE = 88;
+/** In points at the default text size. Narrower columns split names mid-word. */
+const MIN_WIDTH_FOR_THREE_COLUMNS = 280;
 
 /** Opens the person, where a better note can be added. */
 function FaceTile({ person }: { person: Person }): ReactElement {
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThreeColumns = width / fontScale >= MIN_WIDTH_FOR_THREE_COLUMNS;
   return (
     <Touchable
       label={person.name}
       onPress={() =>
         navigation.navigate('PersonDetail', { personId: person.id })
       }
-      style={styles.tile}
+      style={[
+        styles.tile,
+        hasThreeColumns ? styles.thirdWidth : styles.halfWidth,
+      ]}
     >
       <PersonAvatar person={person} size={FACE_SIZE} shape="square" />
       <Text
@@ -101,7 +108,9 @@ export function DifficultItems({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs },
+  tile: { alignItems: 'center', gap: spacing.xs },
+  thirdWidth: { width: '33.3%' },
+  halfWidth: { width: '50%' },
   name: { alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   thumbnail: {
     width: avatarSizes.sm,
