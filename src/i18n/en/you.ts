@@ -82,7 +82,7 @@ export const you = {
       diagnostics: {
         title: 'Diagnostics',
         message:
-          "Google's ML Kit, which finds faces and reads text and codes, may send Google basic diagnostics such as device model, an installation ID and speed. They hold no photos, text or results. Anonymous stats doesn't switch them off.",
+          "Google's ML Kit, which finds faces and reads text and codes, may send Google basic diagnostics such as device model, an installation ID and speed. They hold no photos, text or results. The Anonymous stats switch doesn't stop them.",
       },
       stats: {
         title: 'Anonymous stats are not sent',

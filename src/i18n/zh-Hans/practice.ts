@@ -76,7 +76,7 @@ export const practice: Translation<typeof english> = {
   summary: {
     title: '本轮完成',
     recalled: '共 {{total}} 个，你想起了 {{recalled}} 个。',
-    noneRecalled: '它们很快会再出现，多见几次就记住了。',
+    noneRecalled: '这些很快会再出现，多见几次就记住了。',
     promoted: '{{count}} 个升了一盒',
     newlySolid: '{{count}} 个已牢记',
     faces: '需要多练的面孔',

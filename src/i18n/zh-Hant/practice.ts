@@ -13,7 +13,7 @@ export const practice: Translation<typeof english> = {
     start: '開始練習',
     duration_other: '約 {{count}} 分鐘',
     batchDuration: '每回 {{size}} 個，約 {{minutes}} 分鐘',
-    nothingDue: '目前沒有待複習',
+    nothingDue: '沒有待複習項目',
     caughtUp: '已全部完成；下次複習：{{time}}',
   },
   boxes: {
@@ -74,9 +74,9 @@ export const practice: Translation<typeof english> = {
     finish: '開始練習',
   },
   summary: {
-    title: '這回練習完成',
+    title: '練習完成',
     recalled: '共 {{total}} 個，你想起了 {{recalled}} 個。',
-    noneRecalled: '它們很快會再出現，多看幾次就記住了。',
+    noneRecalled: '這些很快會再出現，多看幾次就記住了。',
     promoted: '{{count}} 個升了一盒',
     newlySolid: '{{count}} 個已熟記',
     faces: '需要多練的面孔',
