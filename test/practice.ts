@@ -4,20 +4,20 @@ import { createCardState } from '../src/domain/scheduling';
 import { commitChanges, readStoredTables, seedPerson } from './context';
 import { press, renderApp } from './renderApp';
 
-/** The buttons in the session's footer ignore taps when they first appear. */
-export async function pressInSession(label) {
+/** The buttons of a `StepFooter` ignore taps when they first appear. */
+export async function pressInStepFooter(label) {
   await act(() => jest.advanceTimersByTimeAsync(DOUBLE_TAP_TIMEOUT_MS));
   await press(label);
 }
 
 export function revealCard() {
-  return pressInSession('Reveal');
+  return pressInStepFooter('Reveal');
 }
 
 /** Reveals the current card and presses "Forgot", "Hard" or "Got it". */
 export async function answerCard(ratingLabel) {
   await revealCard();
-  await pressInSession(ratingLabel);
+  await pressInStepFooter(ratingLabel);
 }
 
 export async function readStoredCardStates(services) {

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../fakes';
+import { pressInStepFooter } from '../practice';
 import { launchApp, press } from '../renderApp';
 
 beforeEach(async () => {
   await launchApp(createFakeServices());
   await press('Continue');
-  await press('Get started');
+  await pressInStepFooter('Get started');
 });
 
 test('a fresh install has no people', () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { answerCard, pressInSession } from '../practice';
+import { answerCard, pressInStepFooter } from '../practice';
 import { press, renderApp, restartApp, typeText } from '../renderApp';
 
 let services;
@@ -20,7 +20,7 @@ test('a person added manually is due at once', () => {
 test('Got it puts her in box 2, due in 3 days, also after a restart', async () => {
   await press('Start session');
   await answerCard('Got it');
-  await pressInSession('Done');
+  await pressInStepFooter('Done');
   await restartApp(services);
   expect(screen.getByLabelText('Box 2, Slipping: 1 person')).toBeVisible();
   expect(

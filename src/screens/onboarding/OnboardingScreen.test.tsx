@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../../test/fakes';
+import { pressInStepFooter } from '../../../test/practice';
 import { launchApp, press, restartApp } from '../../../test/renderApp';
 
 test('starts in the language of the device', async () => {
@@ -26,7 +27,14 @@ test('explains on-device storage before the app opens', async () => {
 test('does not show again after a restart', async () => {
   const services = await launchApp(createFakeServices());
   await press('Continue');
-  await press('Get started');
+  await pressInStepFooter('Get started');
   await restartApp(services);
   expect(screen.getByText('No people yet')).toBeVisible();
+});
+
+test('a double tap on Continue does not skip the storage explanation', async () => {
+  await launchApp(createFakeServices());
+  await press('Continue');
+  await press('Get started');
+  expect(screen.getByText('Not in cloud backups')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { StepFooter } from '../../components/practice/session/StepFooter';
 import { LanguageOptions } from '../../components/settings/LanguageOptions';
 import {
   Button,
@@ -60,10 +61,12 @@ export function OnboardingScreen(): ReactElement {
       key={step}
       header={<Header onExit={() => setStep('language')} />}
       footer={
-        <Button
-          label={t('onboarding.start')}
-          onPress={() => updateSettings({ hasOnboarded: true })}
-        />
+        <StepFooter>
+          <Button
+            label={t('onboarding.start')}
+            onPress={() => updateSettings({ hasOnboarded: true })}
+          />
+        </StepFooter>
       }
     >
       <View style={styles.hero}>

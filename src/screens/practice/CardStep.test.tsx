@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createPhotoUri, seedPerson } from '../../../test/context';
 import {
-  pressInSession,
+  pressInStepFooter,
   renderSession,
   revealCard,
   seedPack,
@@ -54,7 +54,7 @@ test('Reveal announces the name', async () => {
 
 test('the hint shows the first letter', async () => {
   await renderPerson({ name: 'Ana' });
-  await pressInSession('Hint');
+  await pressInStepFooter('Hint');
   expect(screen.getByText('Starts with “A”')).toBeVisible();
 });
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { commitChanges, seedPerson } from '../../../test/context';
 import {
   answerCard,
-  pressInSession,
+  pressInStepFooter,
   renderSession,
   revealCard,
   seedDuePeople,
@@ -64,7 +64,7 @@ test('a bar opens the people in its box', async () => {
 test("the week strip counts today's answers", async () => {
   await renderSession(context => seedDuePeople(context, ['Ana']));
   await answerCard('Got it');
-  await pressInSession('Done');
+  await pressInStepFooter('Done');
   expect(screen.getByLabelText('11 Jan, 1 answer')).toBeVisible();
 });
 

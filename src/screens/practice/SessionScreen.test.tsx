@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { readStoredTables, seedPerson } from '../../../test/context';
 import {
   answerCard,
-  pressInSession,
+  pressInStepFooter,
   readStoredCardStates,
   renderSession,
   revealCard,
@@ -43,7 +43,7 @@ describe('a double tap', () => {
     await revealCard();
     // A tap that arrives between the write and the render calls this handler.
     const { onRate } = screen.UNSAFE_getByType(RatingButtons).props;
-    await pressInSession('Got it');
+    await pressInStepFooter('Got it');
     await act(async () => onRate('good'));
     await flushUpdates();
     expect(await countStoredReviews(services)).toBe(1);
@@ -164,7 +164,7 @@ describe('Practise anyway', () => {
   });
 
   test('leaves the schedule unchanged after Got it', async () => {
-    await pressInSession('Got it');
+    await pressInStepFooter('Got it');
     expect(await readStoredCardStates(services)).toMatchObject([
       { box: 3, dueAt },
     ]);

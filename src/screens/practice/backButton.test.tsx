@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   answerCard,
-  pressInSession,
+  pressInStepFooter,
   renderSession,
   seedDuePeople,
 } from '../../../test/practice';
@@ -26,7 +26,7 @@ testOnAndroid('Back leaves the session and keeps its answers', async () => {
 });
 
 testOnAndroid('Back returns from Meet them first to the session', async () => {
-  await pressInSession('Meet them first');
+  await pressInStepFooter('Meet them first');
   await pressBack();
   expect(screen.getByText('Who is this?')).toBeVisible();
 });
