@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { seedPerson } from '../../../test/context';
 import {
-  pressInSession,
+  pressInStepFooter,
   renderSession,
   seedDuePeople,
 } from '../../../test/practice';
@@ -17,7 +17,7 @@ async function renderMeetStep() {
     await seedDuePeople(context, ['Ana', 'Bo']);
     await seedPractisedPerson(context);
   });
-  await pressInSession('Meet them first');
+  await pressInStepFooter('Meet them first');
   return services;
 }
 
@@ -29,14 +29,14 @@ test('it is not offered for a person who has been practised', async () => {
 test('it shows the name of each person who has never been practised', async () => {
   await renderMeetStep();
   expect(screen.getByText('Ana')).toBeVisible();
-  await pressInSession('Next');
+  await pressInStepFooter('Next');
   expect(screen.getByText('Bo')).toBeVisible();
   expect(screen.getByLabelText('Card 2 of 2')).toBeVisible();
 });
 
 test('it can go back to the previous person', async () => {
   await renderMeetStep();
-  await pressInSession('Next');
+  await pressInStepFooter('Next');
   await press('Previous person');
   expect(screen.getByText('Ana')).toBeVisible();
 });
@@ -44,8 +44,8 @@ test('it can go back to the previous person', async () => {
 test('it writes nothing', async () => {
   const { keyValueStore } = await renderMeetStep();
   const rows = new Map(keyValueStore.rows);
-  await pressInSession('Next');
-  await pressInSession('Start practising');
+  await pressInStepFooter('Next');
+  await pressInStepFooter('Start practising');
   expect(keyValueStore.rows).toEqual(rows);
 });
 
@@ -54,4 +54,17 @@ test('closing it returns to the front of the first card', async () => {
   await press('Close');
   expect(screen.getByLabelText('Card 1 of 3')).toBeVisible();
   expect(screen.getByText('Who is this?')).toBeVisible();
+});
+
+test('it is offered again after closing it early', async () => {
+  await renderMeetStep();
+  await press('Close');
+  expect(screen.getByLabelText('Meet them first')).toBeVisible();
+});
+
+test('it is not offered again after the last person', async () => {
+  await renderMeetStep();
+  await pressInStepFooter('Next');
+  await pressInStepFooter('Start practising');
+  expect(screen.queryByLabelText('Meet them first')).toBeNull();
 });

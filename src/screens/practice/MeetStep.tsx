@@ -8,20 +8,26 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 
 interface Props {
   personIds: readonly string[];
+  /** Called after the last person. */
   onFinish(): void;
+  onClose(): void;
 }
 
 /** Shows each person with their name. It writes nothing. */
-export function MeetStep({ personIds, onFinish }: Props): ReactElement {
+export function MeetStep({
+  personIds,
+  onFinish,
+  onClose,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [index, setIndex] = useState(0);
   const nextPersonId = personIds[index + 1];
-  useBackHandler(true, onFinish);
+  useBackHandler(true, onClose);
   return (
     <Screen
       key={index}
       header={
-        <SessionHeader index={index} total={personIds.length} onExit={onFinish}>
+        <SessionHeader index={index} total={personIds.length} onExit={onClose}>
           <IconButton
             icon="arrow-back"
             label={t('practice.meet.previous')}

@@ -57,6 +57,7 @@ export function SessionScreen({
           selectIsUnpractisedPerson(store.getState(), id),
         )}
         onFinish={() => setMeetPhase('finished')}
+        onClose={() => setMeetPhase('offered')}
       />
     );
   }

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { seedPerson } from '../../../test/context';
 import {
   answerCard,
-  pressInSession,
+  pressInStepFooter,
   renderSession,
   seedDuePeople,
   seedPack,
@@ -19,6 +20,15 @@ async function finishSession(names, ratingLabels) {
 test('a re-queued card counts by its first rating', async () => {
   await finishSession(['Ana', 'Bo'], ['Forgot', 'Got it', 'Got it']);
   expect(screen.getByText('You remembered 1 of 2.')).toBeVisible();
+});
+
+test('it names the group that was practised', async () => {
+  await renderApp(context =>
+    seedPerson(context, { name: 'Ana', tags: ['Period 3'] }),
+  );
+  await press(/^Practise Period 3/);
+  await answerCard('Got it');
+  expect(screen.getByText('Period 3')).toBeVisible();
 });
 
 test('the faces to work on are those not rated Got it', async () => {
@@ -52,7 +62,7 @@ test('a difficult pack item is listed with its answer', async () => {
 test('with 23 due, the summary continues with the last 3', async () => {
   const names = Array.from({ length: 23 }, (_, index) => `Student ${index}`);
   await finishSession(names, Array(20).fill('Got it'));
-  await pressInSession('Continue with the next 3');
+  await pressInStepFooter('Continue with the next 3');
   expect(screen.getByLabelText('Card 1 of 3')).toBeVisible();
 });
 

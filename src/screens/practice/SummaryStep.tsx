@@ -15,6 +15,7 @@ import {
 import { useAppState } from '../../hooks/useAppState';
 import { formatDueTime } from '../../i18n/dates';
 import { selectScopeSummary } from '../../store/selectors/scopes';
+import { selectScopeTitle } from '../../store/selectors/scopeTitle';
 import { spacing } from '../../theme/tokens';
 
 interface Props {
@@ -37,6 +38,7 @@ export function SummaryStep({
   const { dueCount, nextDueAt } = useAppState(state =>
     selectScopeSummary(state, scope),
   );
+  const scopeTitle = useAppState(state => selectScopeTitle(state, scope));
   const result = summarizeAnswers(answers);
   const hasDueCards = dueCount > 0;
   const note = hasDueCards
@@ -65,7 +67,7 @@ export function SummaryStep({
       }
     >
       <View style={styles.content}>
-        <ResultHeadline result={result} />
+        <ResultHeadline result={result} scopeTitle={scopeTitle} />
         <RatingTotals ratingCounts={result.ratingCounts} />
         <DifficultItems itemIds={result.difficultItemIds} />
       </View>

@@ -6,17 +6,29 @@ import { spacing } from '../../../theme/tokens';
 import { Badge, Text } from '../../ui';
 import { Celebration } from './Celebration';
 
-export function ResultHeadline({
-  result,
-}: {
+interface Props {
   result: SessionResult;
-}): ReactElement {
+  /** The tag, event or pack that was practised. */
+  scopeTitle?: string;
+}
+
+export function ResultHeadline({ result, scopeTitle }: Props): ReactElement {
   const { t } = useTranslation();
   const { cardCount, ratingCounts, promotedCount, newlySolidCount } = result;
   const recalledCount = cardCount - ratingCounts.forgot;
   return (
     <View style={styles.headline}>
       <Celebration />
+      {scopeTitle ? (
+        <Text
+          preset="secondaryStrong"
+          color="primary"
+          isCentered
+          numberOfLines={2}
+        >
+          {scopeTitle}
+        </Text>
+      ) : null}
       <Text role="heading" preset="title" isCentered>
         {t('practice.summary.title')}
       </Text>
