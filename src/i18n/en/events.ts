@@ -44,7 +44,7 @@ export const events = {
   },
   delete: {
     label: 'Delete event',
-    title: 'Delete {{name}}?',
+    title: 'Delete this event?',
     message: 'The people you met there stay saved, with their progress.',
     done: 'Deleted {{name}}',
   },

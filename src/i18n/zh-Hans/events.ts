@@ -44,7 +44,7 @@ export const events: Translation<typeof english> = {
   },
   delete: {
     label: '删除活动',
-    title: '删除“{{name}}”？',
+    title: '删除这个活动？',
     message: '在这里认识的人和练习进度都会保留。',
     done: '已删除{{name}}',
   },

@@ -44,7 +44,7 @@ export const events: Translation<typeof english> = {
   },
   delete: {
     label: '刪除活動',
-    title: '要刪除「{{name}}」嗎？',
+    title: '要刪除這個活動嗎？',
     message: '在這裡認識的人和練習進度都會保留。',
     done: '已刪除{{name}}',
   },

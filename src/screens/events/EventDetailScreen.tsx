@@ -107,7 +107,7 @@ export function EventDetailScreen({
       />
       <ConfirmDialog
         isVisible={isConfirming}
-        title={t('events.delete.title', { name: event.name })}
+        title={t('events.delete.title')}
         message={t('events.delete.message')}
         confirmLabel={t('common.delete')}
         onConfirm={() => removal.runAction(event.name)}
