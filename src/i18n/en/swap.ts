@@ -46,6 +46,7 @@ export const swap = {
   },
   preview: {
     title: 'Scanned card',
+    noCue: 'This card has no photo or note to practise from.',
     photoDropped: "This card's photo couldn't be read. The name still saves.",
     saved: 'Saved {{name}}',
   },

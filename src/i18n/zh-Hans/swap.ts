@@ -45,6 +45,7 @@ export const swap: Translation<typeof english> = {
   },
   preview: {
     title: '扫到的名片',
+    noCue: '这张名片没有照片和备注，练习时缺少线索。',
     photoDropped: '无法读取这张名片的照片，姓名仍可保存。',
     saved: '已保存{{name}}',
   },

@@ -45,6 +45,7 @@ export const swap: Translation<typeof english> = {
   },
   preview: {
     title: '掃到的名片',
+    noCue: '這張名片沒有照片和備註，練習時缺少線索。',
     photoDropped: '無法讀取這張名片的照片，姓名仍可儲存。',
     saved: '已儲存{{name}}',
   },

@@ -6,7 +6,12 @@ import {
   seedPerson,
 } from '../../../test/context';
 import { createJpegBase64 } from '../../../test/jpeg';
-import { flushUpdates, press, renderApp } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  press,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
 import { OFFSITE, openScanner, scanCode } from '../../../test/swap';
 import { encodeCardPayload } from '../../domain/qr';
 import { joinEvent } from '../../usecases/events/joinEvent';
@@ -181,5 +186,41 @@ describe('a name that is already saved', () => {
     expect(people.filter(person => person.photoFileName)).toMatchObject([
       { note: 'Legal' },
     ]);
+  });
+});
+
+describe('a card without a photo or note', () => {
+  async function scanAndTypeNote(note) {
+    const services = await renderApp();
+    await openScanner();
+    await scanCode(encodeCardPayload({ name: 'Omar', note: '' }));
+    await typeText('Note', note);
+    return services;
+  }
+
+  test('is saved with a typed note', async () => {
+    const services = await scanAndTypeNote(' Red scarf ');
+    await press('Save');
+    expect(await readStoredPeople(services)).toMatchObject([
+      { name: 'Omar', note: 'Red scarf' },
+    ]);
+  });
+
+  test('returns to the scanner after saving a typed note', async () => {
+    await scanAndTypeNote('Red scarf');
+    await press('Save');
+    expect(screen.getByTestId('scanner')).toBeOnTheScreen();
+  });
+
+  test('refuses a note of 501 characters', async () => {
+    await scanAndTypeNote('a'.repeat(501));
+    await press('Save');
+    expect(screen.getByText('Use 500 characters or fewer')).toBeVisible();
+  });
+
+  test('asks before discarding a typed note', async () => {
+    await scanAndTypeNote('Red scarf');
+    await press('Cancel');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import {
   Avatar,
   Button,
   Card,
+  FormTextField,
   Header,
   Notice,
   Screen,
@@ -25,6 +26,7 @@ export function NewPersonPreview({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasCue = Boolean(draft.note || draft.photoUri || draft.isPhotoLoading);
   return (
     <Screen
       header={<Header exit="close" title={t('swap.preview.title')} />}
@@ -70,7 +72,18 @@ export function NewPersonPreview({
           ) : null}
           <EventChip eventId={draft.eventId} onChange={draft.setEventId} />
         </Card>
+        {!hasCue && (
+          <FormTextField
+            control={draft.noteControl}
+            name="note"
+            label={t('personForm.note')}
+            placeholder={t('personForm.notePlaceholder')}
+            hint={t('swap.preview.noCue')}
+            returnKeyType="done"
+          />
+        )}
       </View>
+      {draft.discardDialog}
     </Screen>
   );
 }

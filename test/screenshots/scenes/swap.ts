@@ -61,6 +61,9 @@ export async function captureMyCard(capture) {
   await capture(page, 'photo-left-out');
 
   await press(page, 'Scan');
+  await press(page, /People you scan are saved here$/);
+  await capture(page, 'event-sheet');
+  await press(page, 'Close');
   await scanImage(page, codeImage);
   await getControl(page, 'Save').waitFor();
   await capture(page, 'preview');
@@ -103,6 +106,10 @@ export async function captureScanner(capture) {
   await scanPayload(page, { n: LONG_NAME, o: LONG_NOTE, p: 'corrupt' });
   await getControl(page, 'Save').waitFor();
   await capture(page, 'long-preview');
+  await press(page, 'Cancel');
+  await scanPayload(page, { n: 'Omar Whitlock' });
+  await getControl(page, 'Note').waitFor();
+  await capture(page, 'name-only-preview');
   await press(page, 'Cancel');
   await scanPayload(page, { v: 2 });
   await waitForText(page, 'Update Namewell to read this code');
