@@ -1,4 +1,4 @@
-export const EVENT_CODE_LENGTH = 8;
+const EVENT_CODE_LENGTH = 8;
 
 /** 32 characters, without 0, O, 1 and I. */
 const CODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';

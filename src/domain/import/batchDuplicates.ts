@@ -1,7 +1,7 @@
 /** `saved` matches a saved person; `repeated` matches another entry of the batch. */
 export type DuplicateKind = 'saved' | 'repeated';
 
-export interface BatchEntry {
+interface BatchEntry {
   id: number;
   /** From `getDuplicateKey`; empty for an entry without a name. */
   duplicateKey: string;

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import type { ScannedCard } from '../../domain/qr';
 import { useImageWorkspace } from '../../hooks/useImageWorkspace';
 
-export interface ScannedPhoto {
+interface ScannedPhoto {
   /** A temporary JPEG that lasts until the screen closes. */
   uri?: string;
   isDropped: boolean;

@@ -12,7 +12,7 @@ export interface Suggestion {
   square?: Rectangle;
 }
 
-export interface RecognitionResult {
+interface RecognitionResult {
   suggestions: Suggestion[];
   hasDetectorFailed: boolean;
 }
