@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { createPhotoUri, seedPerson } from '../../../test/context';
 import {
   pressInStepFooter,
@@ -115,5 +115,15 @@ describe('a pack item', () => {
     await renderItem({ prompt: '', answer: 'Lima', photoFileName: 'a.jpg' });
     failPhotoLoad();
     expect(screen.getByText('This image is missing')).toBeVisible();
+  });
+});
+
+test('Reveal scrolls to the top of the card', async () => {
+  await renderPerson({ name: 'Ana' });
+  ScrollView.prototype.scrollTo.mockClear();
+  await revealCard();
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({
+    y: 0,
+    animated: false,
   });
 });

@@ -1,6 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet } from 'react-native';
 import { Flashcard } from '../../components/practice/session/Flashcard';
 import { HelpChips } from '../../components/practice/session/HelpChips';
 import { RatingButtons } from '../../components/practice/session/RatingButtons';
@@ -11,6 +11,7 @@ import type { Rating } from '../../domain/records';
 import type { SessionMode } from '../../domain/scheduling';
 import { useAppState } from '../../hooks/useAppState';
 import { selectAnswerText } from '../../store/selectors/session';
+import { spacing } from '../../theme/tokens';
 
 interface Props {
   header: ReactNode;
@@ -33,17 +34,21 @@ export function CardStep({
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [isRevealed, setIsRevealed] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const answerText = useAppState(state => selectAnswerText(state, itemId));
   const box = useAppState(state => state.cardStates.get(itemId)?.box ?? 1);
 
   function revealAnswer() {
     setIsRevealed(true);
+    // The answer appears above the note, which may have been scrolled to its end.
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     haptics.playEffect('selection');
     AccessibilityInfo.announceForAccessibility(answerText);
   }
 
   return (
     <Screen
+      isScrollable={false}
       header={header}
       footer={
         <StepFooter
@@ -64,11 +69,17 @@ export function CardStep({
         </StepFooter>
       }
     >
-      <Flashcard
-        itemId={itemId}
-        nextItemId={nextItemId}
-        isRevealed={isRevealed}
-      />
+      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <Flashcard
+          itemId={itemId}
+          nextItemId={nextItemId}
+          isRevealed={isRevealed}
+        />
+      </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.md, paddingTop: spacing.xs },
+});
