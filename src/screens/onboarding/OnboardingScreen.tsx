@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { StepFooter } from '../../components/practice/session/StepFooter';
 import { LanguageOptions } from '../../components/settings/LanguageOptions';
 import {
@@ -23,10 +23,13 @@ const STORAGE_FACTS = [
   { name: 'faces', icon: 'scan-outline' },
   { name: 'backup', icon: 'cloud-offline-outline' },
 ] as const;
+/** In points at the default text size. Below it, the backup warning would be off screen. */
+const MIN_HEIGHT_WITH_ILLUSTRATION = 640;
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
+  const { height, fontScale } = useWindowDimensions();
   const [step, setStep] = useState<'language' | 'storage'>('language');
   useBackHandler(step === 'storage', () => setStep('language'));
 
@@ -70,7 +73,9 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <View style={styles.hero}>
-        <Illustration icon="lock-closed" />
+        {height / fontScale >= MIN_HEIGHT_WITH_ILLUSTRATION && (
+          <Illustration icon="lock-closed" />
+        )}
         <Text role="heading" preset="title" isCentered>
           {t('onboarding.storageTitle')}
         </Text>
