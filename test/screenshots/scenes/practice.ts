@@ -156,8 +156,14 @@ export async function capturePack(capture) {
 
 export async function capturePackImage(capture) {
   const page = await openApp({ sampleCount: 1 });
-  await editRecords(page, 'packItems', [{}, {}, {}, null]);
   const photoFileName = 'sample-item-0_prompt.jpg';
+  // The record comes first, or the launch would delete the photo as an orphan.
+  await editRecords(page, 'packItems', [
+    { prompt: 'Who painted this?', photoFileName },
+    {},
+    {},
+    null,
+  ]);
   await page.evaluate(
     fileName =>
       window.preview.services.photoStore.savePhoto(
@@ -166,9 +172,6 @@ export async function capturePackImage(capture) {
       ),
     photoFileName,
   );
-  await editRecords(page, 'packItems', [
-    { prompt: 'Who painted this?', photoFileName },
-  ]);
   await pressGroup(page, 'Capitals');
   await capture(page, 'pack-image');
   await editRecords(page, 'packItems', [
