@@ -36,7 +36,7 @@ export function PackCard({ pack, onPress }: Props): ReactElement {
           subtitle={itemCountText}
           maxLineCount={2}
           leading={<IconTile icon="albums-outline" />}
-          trailing={dueText ? <Badge label={dueText} /> : undefined}
+          badge={dueText ? <Badge label={dueText} /> : undefined}
           hasChevron={!dueText}
         />
         {cardCount > 0 && (

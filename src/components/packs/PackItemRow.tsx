@@ -32,7 +32,7 @@ export const PackItemRow = memo(function PackItemRowContent({
         leading={
           imageUri ? <Photo uri={imageUri} style={styles.image} /> : undefined
         }
-        trailing={<BoxBadge box={box} />}
+        badge={<BoxBadge box={box} />}
         onPress={() => onPress(item.id)}
       />
     </Card>

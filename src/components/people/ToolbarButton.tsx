@@ -2,10 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../context/ThemeProvider';
 import { radii, sizes, spacing, type Tone } from '../../theme/tokens';
-import { Icon, Text, Touchable, type IconName } from '../ui';
-
-/** Four buttons share the screen width, which bounds their text. */
-const MAX_BUTTON_FONT_SCALE = 1.5;
+import {
+  COMPACT_FONT_SCALE,
+  Icon,
+  Text,
+  Touchable,
+  type IconName,
+} from '../ui';
 
 interface Props {
   icon: IconName;
@@ -39,7 +42,7 @@ export function ToolbarButton({
         preset="captionStrong"
         color={tone}
         isCentered
-        maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {text}
       </Text>
