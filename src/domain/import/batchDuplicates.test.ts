@@ -1,3 +1,4 @@
+import { listNameKeys } from '../people/duplicates';
 import { findBatchDuplicates } from './batchDuplicates';
 
 function listDuplicates(...entries) {
@@ -5,7 +6,7 @@ function listDuplicates(...entries) {
     ...findBatchDuplicates(
       entries.map((entry, index) => ({
         id: index + 1,
-        duplicateKey: 'ana',
+        nameKeys: listNameKeys('Ana'),
         hasSavedNamesake: false,
         ...entry,
       })),
@@ -14,7 +15,7 @@ function listDuplicates(...entries) {
 }
 
 test('every repeat after the first is marked', () => {
-  expect(listDuplicates({}, { duplicateKey: 'bo' }, {}, {})).toEqual([
+  expect(listDuplicates({}, { nameKeys: listNameKeys('Bo') }, {}, {})).toEqual([
     [3, 'repeated'],
     [4, 'repeated'],
   ]);
@@ -29,9 +30,12 @@ test('a namesake of a saved person is marked', () => {
 });
 
 test('entries without a name are not duplicates', () => {
-  expect(listDuplicates({ duplicateKey: '' }, { duplicateKey: '' })).toEqual(
-    [],
-  );
+  expect(
+    listDuplicates(
+      { nameKeys: listNameKeys(' ') },
+      { nameKeys: listNameKeys(' ') },
+    ),
+  ).toEqual([]);
 });
 
 test('the repeat of a namesake is marked as repeated', () => {
@@ -40,4 +44,14 @@ test('the repeat of a namesake is marked as repeated', () => {
     1: 'saved',
     2: 'repeated',
   });
+});
+
+test.each([
+  ['Camille van Doorn', 'van Doorn, Camille'],
+  ['陳怡君 Joyce', '陈怡君'],
+])('%s is repeated by %s', (first, second) => {
+  const entries = [first, second].map(name => ({
+    nameKeys: listNameKeys(name),
+  }));
+  expect(listDuplicates(...entries)).toEqual([[2, 'repeated']]);
 });

@@ -3,8 +3,8 @@ export type DuplicateKind = 'saved' | 'repeated';
 
 interface BatchEntry {
   id: number;
-  /** From `getDuplicateKey`; empty for an entry without a name. */
-  duplicateKey: string;
+  /** From `listNameKeys`; empty for an entry without a name. */
+  nameKeys: readonly string[];
   hasSavedNamesake: boolean;
   photo?: object;
 }
@@ -19,21 +19,19 @@ export function findBatchDuplicates(
   const duplicates = new Map<number, DuplicateKind>();
   const originals = new Map<string, BatchEntry>();
   for (const entry of entries) {
-    if (entry.duplicateKey === '') {
+    const sharedKey = entry.nameKeys.find(key => originals.has(key));
+    const original = sharedKey && originals.get(sharedKey);
+    if (original && (original.photo || !entry.photo)) {
+      duplicates.set(entry.id, 'repeated');
       continue;
     }
-    const original = originals.get(entry.duplicateKey);
-    if (!original) {
-      originals.set(entry.duplicateKey, entry);
-    } else if (entry.photo && !original.photo) {
-      originals.set(entry.duplicateKey, entry);
+    if (original) {
       duplicates.set(original.id, 'repeated');
-    } else {
-      duplicates.set(entry.id, 'repeated');
     }
+    entry.nameKeys.forEach(key => originals.set(key, entry));
   }
-  for (const { id, hasSavedNamesake } of originals.values()) {
-    if (hasSavedNamesake) {
+  for (const { id, hasSavedNamesake } of entries) {
+    if (hasSavedNamesake && !duplicates.has(id)) {
       duplicates.set(id, 'saved');
     }
   }

@@ -1,27 +1,11 @@
 import type { Person } from '../records';
-import {
-  getWholeNames,
-  isUnspacedWord,
-  splitNameWords,
-  splitWords,
-} from '../search';
+import { getWholeNames, splitNameWords } from '../search';
 
 const FIRST_HAN_CODE_POINT = 0x3400;
 /** A single character is a surname, which many people share. */
 const CHINESE_FULL_NAME = /[\u3400-\u9fff]{2,}/;
 
 export type NamesakeFinder = (name: string) => readonly Person[];
-
-/**
- * Names that are likely the same person's have equal keys. Latin words may come
- * in any order; Chinese characters may not, since 杨林 and 林杨 are two people.
- */
-export function getDuplicateKey(name: string): string {
-  const words = splitWords(name);
-  const spacedWords = words.filter(word => !isUnspacedWord(word)).sort();
-  const unspacedWords = words.filter(isUnspacedWord);
-  return [...spacedWords, ...unspacedWords].join('') || name.trim();
-}
 
 function joinRotations(words: readonly string[]): string[] {
   return words.map((_, index) =>

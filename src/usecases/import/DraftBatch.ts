@@ -3,7 +3,7 @@ import {
   findBatchDuplicates,
   type DuplicateKind,
 } from '../../domain/import/batchDuplicates';
-import { getDuplicateKey } from '../../domain/people/duplicates';
+import { listNameKeys } from '../../domain/people/duplicates';
 import type { Draft, DraftFields, ImportSource } from './drafts';
 
 export interface BatchState {
@@ -79,7 +79,7 @@ export class DraftBatch {
 
   private matchName(name: string) {
     return {
-      duplicateKey: getDuplicateKey(name),
+      nameKeys: listNameKeys(name),
       hasSavedNamesake: this.isNameSaved(name),
     };
   }

@@ -30,7 +30,7 @@ export interface Draft extends DraftFields {
   isKept: boolean;
   /** True once a save has been refused because of this row. */
   areIssuesShown: boolean;
-  duplicateKey: string;
+  nameKeys: readonly string[];
   hasSavedNamesake: boolean;
 }
 
