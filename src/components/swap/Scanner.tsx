@@ -15,6 +15,8 @@ interface Props {
   hint: string;
   /** The event that a scanned card's preview starts with. */
   eventId: string | undefined;
+  /** Set while a sheet covers the scanner, since iOS presents one modal at a time. */
+  isPaused?: boolean;
   onEventJoined(event: Event): void;
   /** The button to offer when the camera cannot be used. */
   alternative: ReactNode;
@@ -24,6 +26,7 @@ interface Props {
 export function Scanner({
   hint,
   eventId,
+  isPaused = false,
   onEventJoined,
   alternative,
 }: Props): ReactElement {
@@ -36,7 +39,7 @@ export function Scanner({
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [invitation, setInvitation] = useState<EventInvitation>();
   const [repeatFilter] = useState(() => new RepeatFilter());
-  const isActive = useIsFocused() && invitation === undefined;
+  const isActive = useIsFocused() && !isPaused && invitation === undefined;
 
   useEffect(() => {
     if (isActive) {

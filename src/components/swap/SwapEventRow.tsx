@@ -10,14 +10,27 @@ interface Props {
   event: Event | undefined;
   onChange(eventId: string | undefined): void;
   onJoin(): void;
+  /** Receives true when the sheet opens, and false once it has gone. */
+  onSheetChange(isPresented: boolean): void;
 }
 
 /** Shows and changes the event that scanned cards go into. */
-export function SwapEventRow({ event, onChange, onJoin }: Props): ReactElement {
+export function SwapEventRow({
+  event,
+  onChange,
+  onJoin,
+  onSheetChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { deferAction, runDeferredAction } = useDeferredAction();
   const hasEvents = useAppState(state => state.events.size > 0);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function openSheet() {
+    onSheetChange(true);
+    setIsSheetVisible(true);
+  }
+
   return (
     <>
       <ListRow
@@ -33,14 +46,17 @@ export function SwapEventRow({ event, onChange, onJoin }: Props): ReactElement {
           />
         }
         hasChevron
-        onPress={() => (hasEvents ? setIsSheetVisible(true) : onJoin())}
+        onPress={hasEvents ? openSheet : () => onJoin()}
       />
       <EventSheet
         isVisible={isSheetVisible}
         eventId={event?.id}
         onChange={onChange}
         onClose={() => setIsSheetVisible(false)}
-        onHidden={runDeferredAction}
+        onHidden={() => {
+          onSheetChange(false);
+          runDeferredAction();
+        }}
       >
         <Button
           variant="tinted"

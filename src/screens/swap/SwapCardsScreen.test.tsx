@@ -114,6 +114,14 @@ test('another event can be joined by code without leaving the swap', async () =>
   ).toBeVisible();
 });
 
+test('the scanner pauses while the event sheet is open', async () => {
+  await showMyCard(context => joinEvent(context, OFFSITE));
+  await press('Scan');
+  await press(/^Offsite, People you scan/);
+  await scanCode(encodeCardPayload({ name: 'Omar', note: '' }));
+  expect(screen.queryByText('Omar')).toBeNull();
+});
+
 describe('the code is not generated again', () => {
   afterEach(() => jest.restoreAllMocks());
 

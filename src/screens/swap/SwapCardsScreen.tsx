@@ -40,6 +40,7 @@ export function SwapCardsScreen({
       ? selectActiveEvent(state)
       : selectEvent(state, chosenEventId ?? undefined),
   );
+  const [isSheetPresented, setIsSheetPresented] = useState(false);
   useWakeLock(tab === 'myCard' && myCard !== undefined);
 
   const openForm = () => navigation.navigate('MyCardForm');
@@ -47,6 +48,7 @@ export function SwapCardsScreen({
     <SwapEventRow
       event={event}
       onChange={id => setChosenEventId(id ?? null)}
+      onSheetChange={setIsSheetPresented}
       onJoin={() => {
         setChosenEventId(undefined);
         navigation.navigate('JoinEvent', { shouldReturn: true });
@@ -104,6 +106,7 @@ export function SwapCardsScreen({
           <Scanner
             hint={t('swap.scanner.hint')}
             eventId={event?.id}
+            isPaused={isSheetPresented}
             onEventJoined={() => setChosenEventId(undefined)}
             alternative={
               <Button
