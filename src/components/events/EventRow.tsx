@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Event } from '../../domain/records';
 import { useAppState } from '../../hooks/useAppState';
 import {
   selectActiveEvent,
   selectEventPersonIds,
 } from '../../store/selectors/events';
-import { sizes, spacing } from '../../theme/tokens';
-import { Badge, Card, Icon, Text, Touchable } from '../ui';
+import { spacing } from '../../theme/tokens';
+import { Badge, Card, ListRow } from '../ui';
 import { DateTile } from './DateTile';
 import { formatEventDate } from './formatEventDate';
 
@@ -27,49 +27,22 @@ export function EventRow({ event }: { event: Event }): ReactElement {
   const subtitle = `${formatEventDate(event.date)} · ${countText}`;
   return (
     <Card isPadded={false} style={styles.card}>
-      <Touchable
+      <ListRow
+        title={event.name}
+        subtitle={subtitle}
         label={[event.name, subtitle, isActive && t('events.active')]
           .filter(Boolean)
           .join(', ')}
+        maxLineCount={3}
+        leading={<DateTile date={event.date} />}
+        badge={isActive && <Badge label={t('events.active')} tone="solid" />}
+        hasChevron={!isActive}
         onPress={() =>
           navigation.navigate('EventDetail', { eventId: event.id })
         }
-        style={styles.row}
-      >
-        <DateTile date={event.date} />
-        <View style={styles.text}>
-          <View style={styles.titleLine}>
-            <Text preset="bodyStrong" numberOfLines={2} style={styles.title}>
-              {event.name}
-            </Text>
-            {isActive && <Badge label={t('events.active')} tone="solid" />}
-          </View>
-          <Text preset="secondary" color="muted">
-            {subtitle}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" color="muted" />
-      </Touchable>
+      />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { marginBottom: spacing.sm },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: sizes.rowGap,
-    paddingHorizontal: spacing.md,
-    paddingVertical: sizes.rowGap,
-  },
-  text: { flex: 1 },
-  // The badge wraps, since beside large text it would leave no room for the name.
-  titleLine: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-  },
-  title: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ card: { marginBottom: spacing.sm } });

@@ -22,6 +22,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectEvent, selectEventPeople } from '../../store/selectors/events';
 import { spacing } from '../../theme/tokens';
 import { deleteEvent } from '../../usecases/events/deleteEvent';
+import { closeScreen } from '../closeScreen';
 
 export function EventDetailScreen({
   navigation,
@@ -41,9 +42,7 @@ export function EventDetailScreen({
   const removal = useAction(async (name: string) => {
     await deleteEvent(context, eventId);
     showToast({ message: t('events.delete.done', { name }) });
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   });
 
   if (!event) {

@@ -24,6 +24,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectEvent } from '../../store/selectors/events';
 import { createEvent } from '../../usecases/events/createEvent';
 import { updateEvent } from '../../usecases/events/updateEvent';
+import { closeScreen } from '../closeScreen';
 
 export function EventFormScreen({
   navigation,
@@ -48,9 +49,7 @@ export function EventFormScreen({
         await updateEvent(context, event.id, fields);
         showToast({ message: t('events.saved', { name: fields.name }) });
         allowLeaving();
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        closeScreen(navigation);
       } else {
         const { id } = await createEvent(context, fields);
         allowLeaving();

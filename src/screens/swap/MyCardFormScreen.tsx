@@ -22,6 +22,7 @@ import type { StackScreenProps } from '../../navigation/routes';
 import { selectMyCard } from '../../store/selectors/settings';
 import type { PhotoChange } from '../../usecases/storage/photoChange';
 import { saveMyCard } from '../../usecases/swap/saveMyCard';
+import { closeScreen } from '../closeScreen';
 
 export function MyCardFormScreen({
   navigation,
@@ -45,9 +46,7 @@ export function MyCardFormScreen({
       await saveMyCard(context, fields, photoChange);
       showToast({ message: t('swap.form.saved') });
       allowLeaving();
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen(navigation);
     }),
   );
 

@@ -13,6 +13,7 @@ import type { Person } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { addPeople } from '../../usecases/people/addPeople';
 import { updatePersonFromCard } from '../../usecases/swap/updatePersonFromCard';
+import { closeScreen } from '../closeScreen';
 import { useScannedPhoto } from './useScannedPhoto';
 
 const noteFormSchema = z.object({ note: noteSchema });
@@ -62,9 +63,7 @@ export function useCardDraft(
       await write();
       showToast({ message });
       allowLeaving();
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen(navigation);
     },
   );
 
