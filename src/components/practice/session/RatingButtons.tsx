@@ -10,7 +10,7 @@ import {
 } from '../../../domain/scheduling';
 import { useEntrance } from '../../../hooks/useEntrance';
 import { radii, spacing } from '../../../theme/tokens';
-import { Text, Touchable } from '../../ui';
+import { COMPACT_FONT_SCALE, Text, Touchable } from '../../ui';
 import { RATING_TONES } from '../ratings';
 
 interface Props {
@@ -53,11 +53,17 @@ export function RatingButtons({ box, mode, onRate }: Props): ReactElement {
               color={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {label}
             </Text>
             {interval ? (
-              <Text preset="captionStrong" color={tone} isCentered>
+              <Text
+                preset="captionStrong"
+                color={tone}
+                isCentered
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              >
                 {interval}
               </Text>
             ) : null}

@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/tokens';
-import { Text } from '../../ui';
+import { COMPACT_FONT_SCALE, Text } from '../../ui';
 
 /** The longest gap between the two taps of a double tap on Android. */
 export const DOUBLE_TAP_TIMEOUT_MS = 300;
@@ -24,7 +24,12 @@ export function StepFooter({ note, children }: Props): ReactElement {
   return (
     <View style={[styles.footer, !isEnabled && styles.disabled]}>
       {note ? (
-        <Text preset="caption" color="muted" isCentered>
+        <Text
+          preset="caption"
+          color="muted"
+          isCentered
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {note}
         </Text>
       ) : null}
