@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/tokens';
 import { Icon } from './Icon';
 import { Text, type ContentColor } from './Text';
@@ -100,5 +100,9 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: { flexGrow: 1, maxWidth: '100%' },
-  flexibleText: { flexBasis: MIN_TEXT_WIDTH, flexShrink: 1, minWidth: 0 },
+  flexibleText: {
+    flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale(),
+    flexShrink: 1,
+    minWidth: 0,
+  },
 });
