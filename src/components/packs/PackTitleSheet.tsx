@@ -34,8 +34,19 @@ export function PackTitleSheet({
       sheetProps.onClose();
     }),
   );
+
+  function closeUnlessSaving() {
+    if (!save.isPending) {
+      sheetProps.onClose();
+    }
+  }
+
   return (
-    <Sheet title={t(isNew ? 'packs.new' : 'packs.rename')} {...sheetProps}>
+    <Sheet
+      title={t(isNew ? 'packs.new' : 'packs.rename')}
+      {...sheetProps}
+      onClose={closeUnlessSaving}
+    >
       <FormTextField
         control={control}
         name="title"

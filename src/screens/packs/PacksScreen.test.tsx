@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { commitChanges } from '../../../test/context';
 import { KENYA, PERU, seedPack } from '../../../test/packs';
-import { press, renderApp, typeText } from '../../../test/renderApp';
+import {
+  flushUpdates,
+  press,
+  renderApp,
+  typeText,
+} from '../../../test/renderApp';
 
 async function openNewPackSheet() {
   const services = await renderApp();
@@ -29,6 +34,17 @@ test('a new pack opens once it is created', async () => {
   await openNewPackSheet();
   await typeText('Title', 'Capitals');
   await press('Create pack');
+  expect(screen.getByText('No items yet')).toBeVisible();
+});
+
+test('closing the sheet during a slow write still opens the new pack', async () => {
+  const services = await openNewPackSheet();
+  await typeText('Title', 'Capitals');
+  const releaseWrites = services.keyValueStore.blockWrites();
+  await press('Create pack');
+  await press('Close');
+  releaseWrites();
+  await flushUpdates();
   expect(screen.getByText('No items yet')).toBeVisible();
 });
 
