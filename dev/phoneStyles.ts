@@ -1,19 +1,20 @@
 /** Corrects the two ways in which the browser renders the app unlike a phone. */
 const PHONE_STYLES = `
   /* react-native-web draws a small switch, and ignores thumbColor while it is on. */
-  div:has(> input[role='switch']),
-  div:has(> input[role='switch']) > :first-child {
+  [data-testid='switch'],
+  [data-testid='switch'] > div:first-child {
     width: 50px !important;
     height: 30px !important;
     border-radius: 15px !important;
   }
-  div:has(+ input[role='switch']) {
+  [data-testid='switch'] > div + div {
     width: 26px !important;
     height: 26px !important;
+    top: 2px;
     margin-left: 2px !important;
     background-color: #ffffff !important;
   }
-  div:has(+ input[role='switch']:checked) {
+  [aria-checked='true'] [data-testid='switch'] > div + div {
     margin-left: -28px !important;
   }
 

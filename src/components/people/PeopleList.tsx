@@ -1,34 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../domain/records';
+import type { BoxCounts } from '../../domain/scheduling';
+import type { PeopleFilter } from '../../store/selectors/people';
 import { spacing } from '../../theme/tokens';
 import { TagFilter } from '../tags/TagFilter';
 import { BoxPicker } from './BoxPicker';
 import { NoMatches } from './NoMatches';
 import { PersonRow } from './PersonRow';
-import type { PeopleFilterControls } from './usePeopleFilter';
-import type { PeopleSelection } from './usePeopleSelection';
 
-interface Props {
+interface Props extends PeopleFilter {
   people: readonly Person[];
-  filter: PeopleFilterControls;
-  selection: PeopleSelection;
+  boxCounts: BoxCounts;
+  selectedIds: ReadonlySet<string> | undefined;
+  onFilterChange(filter: PeopleFilter): void;
+  onToggle(personId: string): void;
 }
 
-/** The rows, below the box and tag filters, which scroll away to leave room on a small phone. */
-export function PeopleList({
+/**
+ * The rows, below the box and tag filters, which scroll away to leave room on a
+ * small phone. It is memoised so that a keystroke renders it once, deferred.
+ */
+export const PeopleList = memo(function PeopleListContent({
   people,
-  filter,
-  selection: { selectedIds, togglePerson },
+  query,
+  tag,
+  box,
+  boxCounts,
+  selectedIds,
+  onFilterChange,
+  onToggle,
 }: Props): ReactElement {
-  const { query, tag, box } = filter;
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<Person>>(null);
   const openPerson = useCallback(
     (personId: string) => navigation.navigate('PersonDetail', { personId }),
     [navigation],
+  );
+
+  const renderPerson = useCallback(
+    ({ item }: { item: Person }) => (
+      <PersonRow
+        person={item}
+        isSelected={selectedIds?.has(item.id)}
+        onPress={selectedIds ? onToggle : openPerson}
+        onLongPress={onToggle}
+      />
+    ),
+    [onToggle, openPerson, selectedIds],
   );
 
   useEffect(() => {
@@ -40,30 +61,30 @@ export function PeopleList({
       ref={listRef}
       data={people}
       keyExtractor={person => person.id}
-      renderItem={({ item }) => (
-        <PersonRow
-          person={item}
-          isSelected={selectedIds?.has(item.id)}
-          onPress={selectedIds ? togglePerson : openPerson}
-          onLongPress={togglePerson}
-        />
-      )}
+      renderItem={renderPerson}
       ListHeaderComponent={
         <View style={styles.filters}>
           {box && (
             <BoxPicker
               selectedBox={box}
-              boxCounts={filter.boxCounts}
-              onChange={filter.setBox}
+              boxCounts={boxCounts}
+              onChange={chosenBox =>
+                onFilterChange({ query, tag, box: chosenBox })
+              }
             />
           )}
-          <TagFilter selectedTag={tag} onChange={filter.setTag} />
+          <TagFilter
+            selectedTag={tag}
+            onChange={chosenTag =>
+              onFilterChange({ query, tag: chosenTag, box })
+            }
+          />
         </View>
       }
       ListEmptyComponent={
         <NoMatches
-          filter={filter}
-          onSearchEveryone={() => filter.setFilter({ query })}
+          filter={{ query, tag, box }}
+          onSearchEveryone={() => onFilterChange({ query })}
         />
       }
       maintainVisibleContentPosition={{ disabled: true }}
@@ -72,7 +93,7 @@ export function PeopleList({
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.md },

@@ -17,9 +17,7 @@ export interface PeopleFilterControls extends PeopleFilter {
   boxCounts: Record<Box, number>;
   setView(view: PeopleView): void;
   setQuery(query: string): void;
-  setTag(tag: string | undefined): void;
-  setBox(box: Box): void;
-  /** Replaces the whole filter. */
+  /** Replaces the whole filter. Its identity is stable. */
   setFilter(filter: PeopleFilter): void;
 }
 
@@ -59,8 +57,6 @@ export function usePeopleFilter(): PeopleFilterControls {
     view: isEventView ? 'events' : listView,
     setView,
     setQuery: text => setFilter({ query: text, tag, box }),
-    setTag: chosenTag => setFilter({ query, tag: chosenTag, box }),
-    setBox: chosenBox => setFilter({ query, tag, box: chosenBox }),
     setFilter,
   };
 }

@@ -25,6 +25,7 @@ export function SwitchRow({
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch
+            testID="switch"
             value={isOn}
             thumbColor={fixedColors.white}
             trackColor={{ false: tones.neutral.fill, true: tones.primary.fill }}

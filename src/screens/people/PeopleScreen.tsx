@@ -90,8 +90,13 @@ export function PeopleScreen({
       return (
         <PeopleList
           people={people}
-          filter={{ ...filter, query }}
-          selection={selection}
+          query={query}
+          tag={tag}
+          box={box}
+          boxCounts={filter.boxCounts}
+          selectedIds={selectedIds}
+          onFilterChange={setFilter}
+          onToggle={selection.togglePerson}
         />
       );
     }
