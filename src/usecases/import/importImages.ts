@@ -25,7 +25,7 @@ function createStepJob(
   };
 }
 
-/** Crops one at a time, since each crop decodes the whole image. */
+/** Crops one at a time, to report progress and stop when aborted. */
 async function cropSuggestions(
   { workspace, signal, reportProgress }: RecognitionJob,
   image: LocalImage,
