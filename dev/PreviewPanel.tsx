@@ -106,7 +106,7 @@ const styles = {
     height: 844,
     maxHeight: '96vh',
     border: 0,
-    borderRadius: 24,
+    clipPath: 'inset(0 round 24px)',
     background: '#FFFFFF',
   },
   panel: {

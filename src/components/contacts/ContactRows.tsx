@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/AppContextProvider';
 import type { Contact } from '../../services/contacts';
 import { spacing } from '../../theme/tokens';
-import { Button, EmptyState, Notice } from '../ui';
+import { Button, EmptyState, ListCell, Notice } from '../ui';
 import { ContactRow } from './ContactRow';
 
 interface Props {
@@ -37,6 +37,7 @@ export function ContactRows({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       data={contacts}
       keyExtractor={contact => contact.id}

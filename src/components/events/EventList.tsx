@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useAppState } from '../../hooks/useAppState';
 import { selectEvents } from '../../store/selectors/events';
 import { spacing } from '../../theme/tokens';
-import { Button, EmptyState } from '../ui';
+import { Button, EmptyState, ListCell } from '../ui';
 import { EventRow } from './EventRow';
 
 /** The Events filter of the People tab. It scrolls and pads itself. */
@@ -26,6 +26,7 @@ export function EventList(): ReactElement {
         </ScrollView>
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           data={events}
           keyExtractor={event => event.id}
           renderItem={({ item }) => <EventRow event={item} />}

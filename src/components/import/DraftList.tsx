@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
+import { ListCell } from '../ui';
 import {
   isDraftId,
   selectListItems,
@@ -53,6 +54,7 @@ export function DraftList({ review, children }: Props): ReactElement {
       }
     >
       <FlashList
+        CellRendererComponent={ListCell}
         ref={focus.listRef}
         data={items}
         keyExtractor={getItemKey}

@@ -10,7 +10,7 @@ import { useAppState } from '../../hooks/useAppState';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { selectPackItems } from '../../store/selectors/packs';
 import { spacing } from '../../theme/tokens';
-import { Button, Header, Notice, Screen, Text } from '../ui';
+import { Button, Header, ListCell, Notice, Screen, Text } from '../ui';
 import { ListOptions } from './ListOptions';
 import { ListPreviewRow } from './ListPreviewRow';
 
@@ -74,6 +74,7 @@ export function ListPreview({
       }
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={row => String(row.firstLine)}
         contentContainerStyle={styles.list}

@@ -7,6 +7,7 @@ import type { BoxCounts } from '../../domain/scheduling';
 import type { PeopleFilter } from '../../store/selectors/people';
 import { spacing } from '../../theme/tokens';
 import { TagFilter } from '../tags/TagFilter';
+import { ListCell } from '../ui';
 import { BoxPicker } from './BoxPicker';
 import { NoMatches } from './NoMatches';
 import { PersonRow } from './PersonRow';
@@ -58,6 +59,7 @@ export const PeopleList = memo(function PeopleListContent({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       data={people}
       keyExtractor={person => person.id}

@@ -13,6 +13,7 @@ export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';
 export * from './Illustration';
+export * from './ListCell';
 export * from './ListRow';
 export * from './Notice';
 export * from './Overlay';

@@ -11,6 +11,7 @@ import {
   EmptyState,
   Header,
   IconButton,
+  ListCell,
   Screen,
   Text,
 } from '../../components/ui';
@@ -72,6 +73,7 @@ export function EventDetailScreen({
       }
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={people}
         keyExtractor={person => person.id}
         renderItem={({ item }) => (

@@ -6,7 +6,14 @@ import { PackItemRow } from '../../components/packs/PackItemRow';
 import { PackMenu } from '../../components/packs/PackMenu';
 import { PackSummary } from '../../components/packs/PackSummary';
 import { PracticeButton } from '../../components/practice/PracticeButton';
-import { Button, EmptyState, Header, Screen, Text } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  Header,
+  ListCell,
+  Screen,
+  Text,
+} from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectPackItems } from '../../store/selectors/packs';
@@ -81,6 +88,7 @@ export function PackDetailScreen({
       footer={<PracticeButton scope={{ type: 'pack', packId }} />}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={items}
         keyExtractor={item => item.id}
         contentContainerStyle={styles.list}

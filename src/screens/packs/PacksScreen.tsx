@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   IconButton,
+  ListCell,
   Screen,
   TabHeader,
 } from '../../components/ui';
@@ -64,6 +65,7 @@ export function PacksScreen({
           </EmptyState>
         ) : (
           <FlashList
+            CellRendererComponent={ListCell}
             data={packs}
             keyExtractor={pack => pack.id}
             // A new pack is inserted at the top and must not be scrolled past.

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GroupRow } from '../../components/practice/home/GroupRow';
-import { Header, Screen } from '../../components/ui';
+import { Header, ListCell, Screen } from '../../components/ui';
 import { useAppState } from '../../hooks/useAppState';
 import type { StackScreenProps } from '../../navigation/routes';
 import { selectPracticeGroups } from '../../store/selectors/practiceGroups';
@@ -21,6 +21,7 @@ export function PracticeGroupsScreen({
       header={<Header title={t(`practice.groups.${kind}`)} />}
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={groups}
         keyExtractor={group => group.key}
         // A finished group moves to the end, and the list must not follow it.
