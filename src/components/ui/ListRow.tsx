@@ -5,7 +5,7 @@ import { Icon } from './Icon';
 import { Text, type ContentColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-const MIN_TEXT_WIDTH = 120;
+const MIN_TEXT_WIDTH = 96;
 
 export interface ListRowProps extends Partial<
   Omit<TouchableProps, 'children'>
