@@ -1,18 +1,11 @@
 import { TABLE_NAMES } from '../../src/repositories/tables';
 import { launchContext } from '../context';
-import { createFakeServices } from '../fakes';
+import { createFixtureServices } from '../fixtures/createFixtureServices';
 // Released data: never edit this fixture. A new format adds its own.
 import fixture from '../fixtures/format1.json';
 
-async function launchWithFixture() {
-  const services = createFakeServices();
-  Object.entries(fixture.rows).forEach(([key, value]) =>
-    services.keyValueStore.rows.set(key, JSON.stringify(value)),
-  );
-  fixture.photos.forEach(fileName =>
-    services.photoStore.photos.set(fileName, {}),
-  );
-  return launchContext(services);
+function launchWithFixture() {
+  return launchContext(createFixtureServices(fixture));
 }
 
 function listFixtureRecords(table) {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeServices } from '../fakes';
+import { createFixtureServices } from '../fixtures/createFixtureServices';
 import fixture from '../fixtures/format1.json';
 import { launchApp, press } from '../renderApp';
 
@@ -11,11 +11,7 @@ jest.mock('opencc-js/t2cn', () => {
 });
 
 test('a stored Chinese name is listed without loading a dictionary', async () => {
-  const services = createFakeServices();
-  Object.entries(fixture.rows).forEach(([key, value]) =>
-    services.keyValueStore.rows.set(key, JSON.stringify(value)),
-  );
-  await launchApp(services);
+  await launchApp(createFixtureServices(fixture));
   await press('人物');
   expect(screen.getByText('王芳')).toBeVisible();
 });
