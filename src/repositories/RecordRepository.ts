@@ -59,10 +59,9 @@ export class RecordRepository {
   /** Writes all of `rows` or none. A corrupt row is copied before it is replaced. */
   async commitRows(rows: readonly RowChange[]): Promise<void> {
     await this.finishErase();
-    const entries = { [FORMAT_VERSION_KEY]: String(FORMAT_VERSION) } as Record<
-      string,
-      string
-    >;
+    const entries: Record<string, string> = {
+      [FORMAT_VERSION_KEY]: String(FORMAT_VERSION),
+    };
     for (const { table, id, record } of rows) {
       const key = getRecordKey(table, id);
       entries[key] = record ? JSON.stringify(record) : TOMBSTONE;

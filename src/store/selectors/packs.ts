@@ -1,6 +1,7 @@
 import type { Pack, PackItem } from '../../domain/records';
 import type { AppState } from '../appStore';
 import { createSelector } from '../createSelector';
+import { selectScopeItemIds } from './scopes';
 
 /** Every pack, newest first. */
 export const selectPacks = createSelector(
@@ -15,10 +16,11 @@ export const selectPacks = createSelector(
 export const selectPackItems = createSelector(
   [
     (state: AppState) => state.packItems,
-    (_: AppState, packId: string) => packId,
+    (state: AppState, packId: string) =>
+      selectScopeItemIds(state, { type: 'pack', packId }),
   ],
-  (packItems, packId): readonly PackItem[] =>
-    [...packItems.values()]
-      .filter(item => item.packId === packId)
+  (packItems, itemIds): readonly PackItem[] =>
+    itemIds
+      .flatMap(id => packItems.get(id) ?? [])
       .sort((first, second) => first.position - second.position),
 );
